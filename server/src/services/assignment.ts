@@ -1,0 +1,78 @@
+import type {Context} from '../context.js';
+import {selectShopTurns, TURN_COLUMNS} from '../db/turns.js';
+import {isSourceCounted} from '../domain/credit.js';
+import {proposeTechnician, sortAvailable} from '../domain/rotation.js';
+import type {ShopState} from '../domain/shopState.js';
+import {ApiError} from '../errors.js';
+import type {Service} from '../schemas/service.js';
+import type {AssignTurnRequest, Turn} from '../schemas/turn.js';
+import {getAvailableMember} from './rotation.js';
+import {getService, type MemberActor, type ShopScope} from './shopScope.js';
+import {runShopTransaction} from './shopTransaction.js';
+import {describeTurn} from './turns.js';
+
+export function getOfferedService(
+  state: ShopState,
+  serviceId: string,
+): Service {
+  const service = getService(state, serviceId);
+  if (service.archived) {
+    throw new ApiError('SERVICE_ARCHIVED', `Service ${serviceId} is archived.`);
+  }
+  return service;
+}
+
+export async function createTurn(
+  {db, now, state, events}: ShopScope,
+  actor: MemberActor,
+  request: AssignTurnRequest,
+  idempotencyKey?: string,
+): Promise<Turn> {
+  const service = getOfferedService(state, request.serviceId);
+  const member = getAvailableMember(state, request.membershipId);
+  const turn = await db
+    .insertInto('turns')
+    .values({
+      ...request,
+      shopId: actor.shopId,
+      shiftId: member.openShift.id,
+      status: 'assigned',
+      turnWeight: service.turnWeight,
+      countsAsTurn: isSourceCounted(state.shop, request.source),
+      assignedAt: now,
+      assignedBy: actor.membershipId,
+      idempotencyKey,
+    })
+    .returning(TURN_COLUMNS)
+    .executeTakeFirstOrThrow();
+
+  const proposedId = proposeTechnician(sortAvailable(state), service.id)?.id;
+  events.push({
+    actorId: actor.membershipId,
+    membershipId: member.id,
+    change: {
+      action: 'turn.assigned',
+      ...describeTurn(state, turn),
+      overriddenMembershipId:
+        proposedId && proposedId !== member.id ? proposedId : null,
+    },
+  });
+  return turn;
+}
+
+/** A repeated `idempotencyKey` returns the turn that the first request created. */
+export function assignTurn(
+  context: Context,
+  actor: MemberActor,
+  request: AssignTurnRequest,
+  idempotencyKey?: string,
+): Promise<Turn> {
+  return runShopTransaction(context, actor, async scope => {
+    const existingTurn =
+      idempotencyKey &&
+      (await selectShopTurns(scope.db, actor.shopId)
+        .where('idempotencyKey', '=', idempotencyKey)
+        .executeTakeFirst());
+    return existingTurn || createTurn(scope, actor, request, idempotencyKey);
+  });
+}
