@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema, idSchema, instantSchema} from './common.js';
+import {allowNull, dateSchema, idSchema, instantSchema} from './common.js';
 import {serviceSchema} from './service.js';
 import {breakSchema} from './shift.js';
 import {turnSchema, turnSourceSchema} from './turn.js';
@@ -64,7 +64,7 @@ export const rotationEntrySchema = z
     availableSince: instantSchema.describe(
       'The latest of clock-in, the last break end and the last finish.',
     ),
-    openBreak: breakSchema.nullable(),
+    openBreak: allowNull(breakSchema),
     autoBreakDueAt: instantSchema.nullable(),
     ahead: z
       .array(

@@ -10,6 +10,11 @@ export const instantSchema = z.date();
 
 export const dateSchema = z.iso.date();
 
+/** For a named schema. `.nullable()` would make its OpenAPI component nullable everywhere. */
+export function allowNull<Schema extends z.ZodType>(schema: Schema) {
+  return z.union([schema, z.null()]);
+}
+
 export const idempotencyHeadersSchema = z.object({
   'idempotency-key': z
     .string()
