@@ -12,6 +12,7 @@ import {
 } from './shopState.js';
 import {getBusinessDate, getLatest} from './time.js';
 import {
+  createDurationLookup,
   type DurationLookup,
   estimateWaits,
   getExpectedFreeAt,
@@ -82,10 +83,7 @@ function isListedOffDuty(member: Member): boolean {
 export function buildBoard(state: ShopState, now: Date): Board {
   const rotation = sortRotation(state);
   const availableMembers = rotation.filter(isAvailable);
-  const durations = new Map(
-    state.services.map(service => [service.id, service.durationMin]),
-  );
-  const getDurationMin = (serviceId: string) => durations.get(serviceId) ?? 0;
+  const getDurationMin = createDurationLookup(state.services);
 
   return {
     shopId: state.shop.id,

@@ -1,10 +1,32 @@
 import type {WaitingCustomer, WaitlistEntry} from '../schemas/board.js';
+import type {Service} from '../schemas/service.js';
+import type {TurnSource} from '../schemas/turn.js';
 import type {ClockedInMember} from './shopState.js';
 import {addMinutes, getLatest} from './time.js';
 
 export type DurationLookup = (serviceId: string) => number;
 
-/** Returns null for an available member. An overrunning turn is expected to end at `now`. */
+export function createDurationLookup(services: Service[]): DurationLookup {
+  const durations = new Map(
+    services.map(service => [service.id, service.durationMin]),
+  );
+  return serviceId => durations.get(serviceId) ?? 0;
+}
+
+/** Returns the source of the turn that `entry` becomes if `membershipId` takes it. */
+export function getEntrySource(
+  entry: Pick<WaitlistEntry, 'source' | 'requestedMembershipId'>,
+  membershipId: string | null,
+): TurnSource {
+  if (entry.source === 'appointment') {
+    return 'appointment';
+  }
+  const isRequested =
+    membershipId !== null && membershipId === entry.requestedMembershipId;
+  return isRequested ? 'customer_request' : 'walk_in';
+}
+
+/** Returns null for an available member. An overrunning turn or break is expected to end at `now`. */
 export function getExpectedFreeAt(
   {activeTurn, openShift}: ClockedInMember,
   getDurationMin: DurationLookup,
@@ -14,7 +36,8 @@ export function getExpectedFreeAt(
     const durationMin = getDurationMin(activeTurn.serviceId);
     return getLatest(now, addMinutes(activeTurn.startedAt ?? now, durationMin));
   }
-  return openShift.openBreak?.scheduledEndAt ?? null;
+  const {openBreak} = openShift;
+  return openBreak && getLatest(now, openBreak.scheduledEndAt);
 }
 
 function canServe(member: ClockedInMember, entry: WaitlistEntry): boolean {
@@ -25,7 +48,8 @@ function canServe(member: ClockedInMember, entry: WaitlistEntry): boolean {
 
 /**
  * Gives each entry, in order of arrival, to the suitable technician who is
- * free first; `rotation` order breaks ties.
+ * free first; `rotation` order breaks ties. A later request does not reserve
+ * its technician, because that would cost her an earlier walk-in.
  */
 export function estimateWaits(
   entries: WaitlistEntry[],

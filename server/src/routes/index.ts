@@ -1,14 +1,20 @@
 import type {Route} from '../http/route.js';
 import {boardRoutes} from './board.js';
 import {breakRoutes} from './breaks.js';
+import {correctionRoutes} from './corrections.js';
 import {healthRoutes} from './health.js';
+import {historyRoutes} from './history.js';
 import {shiftRoutes} from './shifts.js';
 import {turnRoutes} from './turns.js';
+import {waitlistRoutes} from './waitlist.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...boardRoutes,
   ...turnRoutes,
+  ...waitlistRoutes,
+  ...correctionRoutes,
+  ...historyRoutes,
   ...shiftRoutes,
   ...breakRoutes,
 ];

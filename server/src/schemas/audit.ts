@@ -76,6 +76,10 @@ export const sharedChangeSchema = z
   ])
   .meta({id: 'SharedChange'});
 
+export const SHARED_ACTIONS = sharedChangeSchema.options.flatMap<string>(
+  ({shape: {action}}) => ('options' in action ? action.options : action.value),
+);
+
 export type SharedChange = z.infer<typeof sharedChangeSchema>;
 
 /** The changes that are audited but omitted from the shared history. */

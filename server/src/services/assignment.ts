@@ -22,11 +22,29 @@ export function getOfferedService(
   return service;
 }
 
+interface TurnOptions {
+  idempotencyKey?: string;
+  /** The waitlist's proposal, which can differ from the rotation's. */
+  proposedMembershipId?: string | null;
+}
+
+/** Returns null if `request` follows the rotation's proposal or the waitlist's. */
+function findOverriddenMembershipId(
+  state: ShopState,
+  {serviceId, membershipId}: AssignTurnRequest,
+  proposedMembershipId: TurnOptions['proposedMembershipId'],
+): string | null {
+  const nextId = proposeTechnician(sortAvailable(state), serviceId)?.id;
+  return membershipId === nextId || membershipId === proposedMembershipId
+    ? null
+    : (proposedMembershipId ?? nextId ?? null);
+}
+
 export async function createTurn(
   {db, now, state, events}: ShopScope,
   actor: MemberActor,
   request: AssignTurnRequest,
-  idempotencyKey?: string,
+  {idempotencyKey, proposedMembershipId}: TurnOptions,
 ): Promise<Turn> {
   const service = getOfferedService(state, request.serviceId);
   const member = getAvailableMember(state, request.membershipId);
@@ -46,15 +64,17 @@ export async function createTurn(
     .returning(TURN_COLUMNS)
     .executeTakeFirstOrThrow();
 
-  const proposedId = proposeTechnician(sortAvailable(state), service.id)?.id;
   events.push({
     actorId: actor.membershipId,
     membershipId: member.id,
     change: {
       action: 'turn.assigned',
       ...describeTurn(state, turn),
-      overriddenMembershipId:
-        proposedId && proposedId !== member.id ? proposedId : null,
+      overriddenMembershipId: findOverriddenMembershipId(
+        state,
+        request,
+        proposedMembershipId,
+      ),
     },
   });
   return turn;
@@ -73,6 +93,6 @@ export function assignTurn(
       (await selectShopTurns(scope.db, actor.shopId)
         .where('idempotencyKey', '=', idempotencyKey)
         .executeTakeFirst());
-    return existingTurn || createTurn(scope, actor, request, idempotencyKey);
+    return existingTurn || createTurn(scope, actor, request, {idempotencyKey});
   });
 }

@@ -1,0 +1,48 @@
+import type {Context} from '../context.js';
+import type {CreditAdjustment} from '../schemas/board.js';
+import type {AdjustCreditRequest} from '../schemas/corrections.js';
+import {getActiveMember, type MemberActor} from './shopScope.js';
+import {runShopTransaction} from './shopTransaction.js';
+
+/** A repeated `idempotencyKey` returns the adjustment that the first request created. */
+export function adjustCredit(
+  context: Context,
+  actor: MemberActor,
+  membershipId: string,
+  {amount, reason}: AdjustCreditRequest,
+  idempotencyKey?: string,
+): Promise<CreditAdjustment> {
+  return runShopTransaction(context, actor, async scope => {
+    const {db, now, state, events} = scope;
+    const existingAdjustment =
+      idempotencyKey &&
+      (await db
+        .selectFrom('creditAdjustments')
+        .selectAll()
+        .where('shopId', '=', actor.shopId)
+        .where('idempotencyKey', '=', idempotencyKey)
+        .executeTakeFirst());
+    if (existingAdjustment) {
+      return existingAdjustment;
+    }
+    const member = getActiveMember(state, membershipId);
+    events.push({
+      actorId: actor.membershipId,
+      membershipId: member.id,
+      change: {action: 'credit.adjusted', amount, reason},
+    });
+    return db
+      .insertInto('creditAdjustments')
+      .values({
+        shopId: actor.shopId,
+        membershipId: member.id,
+        kind: 'manual',
+        amount,
+        reason,
+        createdAt: now,
+        idempotencyKey,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
