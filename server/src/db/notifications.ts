@@ -4,14 +4,17 @@ import type {Database} from './database.js';
 
 export const NOTIFICATION_CHANNEL = 'turnbloom';
 
+export interface BoardNotification {
+  kind: 'board';
+  shopId: string;
+  version: number;
+  type: BoardEvent['type'];
+  turnId?: string;
+}
+
 /** A message to every server process. Inside a transaction, it is delivered on commit. */
 export type Notification =
-  | {
-      kind: 'board';
-      shopId: string;
-      type: BoardEvent['type'];
-      turnId?: string;
-    }
+  | BoardNotification
   | {kind: 'push'; sessionId: string; payload: PushPayload}
   /** The sessions or the membership of the user changed; her sockets are authenticated again. */
   | {kind: 'user'; userId: string}

@@ -1,7 +1,7 @@
 import {expressionBuilder} from 'kysely';
 import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Member, ShopState} from '../domain/shopState.js';
-import type {BusinessDay} from '../domain/time.js';
+import {type BusinessDay, getBusinessDay} from '../domain/time.js';
 import type {Database} from './database.js';
 import type {DB} from './generatedTypes.js';
 import {TURN_COLUMNS} from './turns.js';
@@ -182,4 +182,19 @@ export async function loadShopState(
       createdAt: new Date(entry.createdAt),
     })),
   };
+}
+
+/** Loads the state of the business day of `now`, also if the shop's zone is no longer `expectedTimeZone`. */
+export async function loadShopStateAt(
+  db: Database,
+  shopId: string,
+  expectedTimeZone: string,
+  now: Date,
+): Promise<ShopState> {
+  const day = getBusinessDay(now, expectedTimeZone);
+  const state = await loadShopState(db, shopId, day);
+  const {timeZone} = state.shop;
+  return timeZone === expectedTimeZone
+    ? state
+    : loadShopStateAt(db, shopId, timeZone, now);
 }

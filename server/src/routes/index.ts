@@ -2,6 +2,7 @@ import type {Route} from '../http/route.js';
 import {boardRoutes} from './board.js';
 import {breakRoutes} from './breaks.js';
 import {correctionRoutes} from './corrections.js';
+import {deviceRoutes} from './devices.js';
 import {healthRoutes} from './health.js';
 import {historyRoutes} from './history.js';
 import {shiftRoutes} from './shifts.js';
@@ -10,6 +11,7 @@ import {waitlistRoutes} from './waitlist.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
+  ...deviceRoutes,
   ...boardRoutes,
   ...turnRoutes,
   ...waitlistRoutes,

@@ -1,7 +1,7 @@
 import type {Context} from '../context.js';
-import {loadShopState} from '../db/shopState.js';
+import type {Database} from '../db/database.js';
+import {loadShopStateAt} from '../db/shopState.js';
 import {buildBoard} from '../domain/board.js';
-import {getBusinessDay} from '../domain/time.js';
 import type {Board} from '../schemas/board.js';
 
 export async function getBoard(
@@ -9,6 +9,17 @@ export async function getBoard(
   {shopId, timeZone}: {shopId: string; timeZone: string},
 ): Promise<Board> {
   const now = clock.now();
-  const state = await loadShopState(db, shopId, getBusinessDay(now, timeZone));
-  return buildBoard(state, now);
+  return buildBoard(await loadShopStateAt(db, shopId, timeZone, now), now);
+}
+
+export async function getBoardVersion(
+  db: Database,
+  shopId: string,
+): Promise<number> {
+  const {boardVersion} = await db
+    .selectFrom('shops')
+    .select('boardVersion')
+    .where('id', '=', shopId)
+    .executeTakeFirstOrThrow();
+  return boardVersion;
 }

@@ -1,13 +1,15 @@
-import type {Context} from '../context.js';
+import type {QueryCreator} from 'kysely';
+import type {Clock, Context} from '../context.js';
 import type {Database} from '../db/database.js';
-import {buildNotifyCall, type Notification} from '../db/notifications.js';
-import {loadShopState} from '../db/shopState.js';
+import type {DB} from '../db/generatedTypes.js';
+import {type BoardNotification, buildNotifyCall} from '../db/notifications.js';
+import {loadShopStateAt} from '../db/shopState.js';
 import {getNextDeadline} from '../domain/breaks.js';
 import type {ShopState} from '../domain/shopState.js';
-import {getBusinessDay} from '../domain/time.js';
 import {ApiError, createNotFoundError} from '../errors.js';
 import type {AuditEvent} from '../schemas/audit.js';
 import {applyBreakTransitions} from './breakTransitions.js';
+import {sendPushes} from './pushes.js';
 import type {Actor, ShopScope} from './shopScope.js';
 
 async function lockShop(db: Database, shopId: string) {
@@ -34,80 +36,98 @@ function assertActorIsActive(state: ShopState, {membershipId}: Actor): void {
   }
 }
 
-async function reloadState(scope: ShopScope): Promise<void> {
-  const {db, now, state} = scope;
-  scope.state = await loadShopState(db, state.shop.id, state.day);
-  const {timeZone} = scope.state.shop;
-  if (timeZone !== state.shop.timeZone) {
-    const day = getBusinessDay(now, timeZone);
-    scope.state = await loadShopState(db, state.shop.id, day);
-  }
-}
-
-function buildNotification(shopId: string, events: AuditEvent[]): Notification {
+function buildNotification({state, events}: ShopScope): BoardNotification {
+  const board = {
+    kind: 'board',
+    shopId: state.shop.id,
+    version: state.boardVersion + 1,
+  } as const;
   for (const {change} of events) {
     if ('turnId' in change) {
       const type =
         change.action === 'turn.assigned' ? 'turn.assigned' : 'turn.updated';
-      return {kind: 'board', shopId, type, turnId: change.turnId};
+      return {...board, type, turnId: change.turnId};
     }
   }
-  return {kind: 'board', shopId, type: 'rotation.changed'};
+  return {...board, type: 'rotation.changed'};
 }
 
-async function publishChanges({db, now, state, events}: ShopScope) {
-  const shopId = state.shop.id;
-  if (events.length > 0) {
-    const rows = events.map(({change: {action, ...details}, ...ids}) => ({
-      ...ids,
-      shopId,
-      at: now,
-      action,
-      details: JSON.stringify(details),
-    }));
-    await db.insertInto('auditEvents').values(rows).execute();
-  }
-  await db
+/** Stores the audit events, the new board version and the next deadline, and notifies every process. */
+async function recordChanges(scope: ShopScope): Promise<BoardNotification> {
+  const {db, now, state, events} = scope;
+  const notification = buildNotification(scope);
+  const {shopId, version} = notification;
+  const auditRows = events.map(({change: {action, ...details}, ...ids}) => ({
+    ...ids,
+    shopId,
+    at: now,
+    action,
+    details: JSON.stringify(details),
+  }));
+  const statement =
+    auditRows.length > 0
+      ? db.with('audit', cte => cte.insertInto('auditEvents').values(auditRows))
+      : db;
+  await (statement as QueryCreator<DB>)
     .updateTable('shops')
-    .set({
-      boardVersion: state.boardVersion + 1,
-      nextDeadlineAt: getNextDeadline(state, now),
-    })
+    .set({boardVersion: version, nextDeadlineAt: getNextDeadline(state, now)})
     .where('id', '=', shopId)
-    .returning(buildNotifyCall(buildNotification(shopId, events)).as('notify'))
+    .returning(buildNotifyCall(notification).as('notify'))
     .execute();
+  return notification;
+}
+
+async function runAction<Result>(
+  db: Database,
+  clock: Clock,
+  actor: Actor,
+  action: (scope: ShopScope) => Promise<Result>,
+) {
+  const {shopId, membershipId: actorId} = actor;
+  const {timeZone, nextDeadlineAt} = await lockShop(db, shopId);
+  // The clock is read after the lock wait, so instants follow the commit order.
+  const now = clock.now();
+  const stateBefore = await loadShopStateAt(db, shopId, timeZone, now);
+  assertActorIsActive(stateBefore, actor);
+
+  const events: AuditEvent[] = [];
+  const scope: ShopScope = {db, now, state: stateBefore, events};
+  await applyBreakTransitions(scope);
+  const transitionCount = events.length;
+  const result = await action(scope);
+  if (events.length > transitionCount) {
+    scope.state = await loadShopStateAt(db, shopId, timeZone, now);
+    await applyBreakTransitions(scope);
+  }
+
+  if (events.length === 0 && nextDeadlineAt > now) {
+    return {result, commit: null};
+  }
+  const notification = await recordChanges(scope);
+  const stateAfter = {...scope.state, boardVersion: notification.version};
+  const change = {actorId, events, stateBefore, stateAfter, now};
+  return {result, commit: {notification, change}};
 }
 
 /**
- * The only write path of a shop. It serializes `action` on the shop row,
- * applies due break transitions before and after it, stores the audit events
- * and notifies every server process of the new board version.
+ * The only write path of a shop. It serializes `action` on the shop row and
+ * applies due break transitions before and after it. After the commit it
+ * broadcasts the board and sends the pushes; neither can fail the action.
  */
-export function runShopTransaction<Result>(
+export async function runShopTransaction<Result>(
   context: Context,
   actor: Actor,
   action: (scope: ShopScope) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async db => {
-    const {timeZone, nextDeadlineAt} = await lockShop(db, actor.shopId);
-    // The clock is read after the lock wait, so instants follow the commit order.
-    const now = context.clock.now();
-    const day = getBusinessDay(now, timeZone);
-    const state = await loadShopState(db, actor.shopId, day);
-    assertActorIsActive(state, actor);
-
-    const scope: ShopScope = {db, now, state, events: []};
-    await applyBreakTransitions(scope);
-    const transitionCount = scope.events.length;
-    const result = await action(scope);
-    if (scope.events.length > transitionCount) {
-      await reloadState(scope);
-      await applyBreakTransitions(scope);
-    }
-
-    if (scope.events.length > 0 || nextDeadlineAt <= now) {
-      await publishChanges(scope);
-    }
-    return result;
-  });
+  const {result, commit} = await context.db
+    .transaction()
+    .execute(db => runAction(db, context.clock, actor, action));
+  if (commit) {
+    const {notification, change} = commit;
+    context.backgroundTasks.run('Board broadcast', async () => {
+      context.shopCommits.emit('commit', notification, change.stateAfter);
+    });
+    context.backgroundTasks.run('Push', () => sendPushes(context, change));
+  }
+  return result;
 }

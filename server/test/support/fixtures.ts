@@ -1,5 +1,3 @@
-import {createServer} from 'node:http';
-import {once} from 'node:events';
 import {test as baseTest, inject} from 'vitest';
 import {ManualClock} from '../../dev/manualClock.js';
 import {
@@ -9,8 +7,11 @@ import {
 } from '../../dev/postgres.js';
 import {RecordingPushSender} from '../../dev/recordingPushSender.js';
 import {createApp} from '../../src/app.js';
-import {createDatabase, createPool} from '../../src/db/database.js';
-import {createLogger} from '../../src/logger.js';
+import {
+  closeContext,
+  createProductionContext,
+} from '../../src/productionContext.js';
+import {startServer} from '../../src/server.js';
 import {createShop} from './builders.js';
 
 /** Saturday 2027-01-09, 09:00 in Los Angeles. */
@@ -24,16 +25,24 @@ export const test = baseTest
   })
   .extend('clock', () => new ManualClock(START_TIME))
   .extend('context', ({databaseUrl, clock}, {onCleanup}) => {
-    const logger = createLogger('error');
-    const pool = createPool(databaseUrl, logger);
-    onCleanup(() => pool.end());
-    const pushSender = new RecordingPushSender();
-    return {pool, db: createDatabase(pool), clock, pushSender, logger};
+    const context = {
+      ...createProductionContext({databaseUrl, logLevel: 'error'}),
+      clock,
+      pushSender: new RecordingPushSender(),
+    };
+    onCleanup(() => closeContext(context));
+    return context;
   })
-  .extend('server', async ({context}, {onCleanup}) => {
-    const httpServer = createServer(createApp(context)).listen(0, '127.0.0.1');
-    await once(httpServer, 'listening');
-    onCleanup(() => void httpServer.close());
-    return {context, url: `http://127.0.0.1:${httpServer.address().port}`};
+  .extend('server', async ({context, databaseUrl}, {onCleanup}) => {
+    const {port, stop} = await startServer({
+      context,
+      databaseUrl,
+      host: '127.0.0.1',
+      port: 0,
+      requestListener: createApp(context),
+      isDeadlineJobEnabled: false,
+    });
+    onCleanup(stop);
+    return {context, url: `http://127.0.0.1:${port}`};
   })
   .extend('shop', ({server}) => createShop(server));

@@ -1,0 +1,35 @@
+import cors from 'cors';
+import express from 'express';
+import {createApp} from '../src/app.js';
+import {loadConfig} from '../src/config.js';
+import {runEntryPoint, waitForShutdownSignal} from '../src/entryPoint.js';
+import {
+  closeContext,
+  createProductionContext,
+} from '../src/productionContext.js';
+import {startServer} from '../src/server.js';
+import {ensureMigratedDatabase} from './postgres.js';
+
+const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+await runEntryPoint(async () => {
+  const config = loadConfig({
+    // The demo logins are public, so other machines get access only if HOST is set.
+    HOST: '127.0.0.1',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: await ensureMigratedDatabase('turnbloom_dev'),
+  });
+  const context = createProductionContext(config);
+
+  const requestListener = express().use(
+    cors({origin: PREVIEW_ORIGIN}),
+    createApp(context, config.trustedProxyCount),
+  );
+  const server = await startServer({...config, context, requestListener});
+  console.log(`API: http://${config.host}:${server.port}`);
+
+  await waitForShutdownSignal();
+  await server.stop();
+  await closeContext(context);
+});
