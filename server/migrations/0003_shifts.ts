@@ -19,6 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on shifts (shop_id, clock_in_at);
     create index on shifts (membership_id, clock_in_at);
+    create index on shifts (membership_id, clock_out_at);
     create index on shifts (shop_id) where clock_out_at is null;
     create unique index shifts_one_open_per_membership
       on shifts (membership_id) where clock_out_at is null;

@@ -3,6 +3,7 @@ import * as accounts from './0001_accounts.js';
 import * as shops from './0002_shops.js';
 import * as shifts from './0003_shifts.js';
 import * as turns from './0004_turns.js';
+import * as corrections from './0005_corrections.js';
 import * as nextPush from './0006_next_push.js';
 
 /** Applied in key order. A released migration is never edited or renamed. */
@@ -11,5 +12,6 @@ export const migrations: Record<string, Migration> = {
   '0002_shops': shops,
   '0003_shifts': shifts,
   '0004_turns': turns,
+  '0005_corrections': corrections,
   '0006_next_push': nextPush,
 };

@@ -2,6 +2,12 @@ import {DateTime} from 'luxon';
 
 export const MINUTE_MS = 60_000;
 
+/** Business dates; both ends are included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
 export function addMinutes(instant: Date, minutes: number): Date {
   return new Date(instant.getTime() + minutes * MINUTE_MS);
 }
@@ -14,6 +20,12 @@ export function getLatest(first: Date, ...others: (Date | null)[]): Date {
   return others.reduce<Date>((a, b) => (b && b > a ? b : a), first);
 }
 
+export function isSameMinute(a: Date, b: Date): boolean {
+  return (
+    Math.floor(a.getTime() / MINUTE_MS) === Math.floor(b.getTime() / MINUTE_MS)
+  );
+}
+
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getBusinessDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, {zone: timeZone}).toFormat('yyyy-MM-dd');
@@ -23,6 +35,24 @@ export function addDays(date: string, days: number): string {
   return DateTime.fromISO(date, {zone: 'utc'})
     .plus({days})
     .toFormat('yyyy-MM-dd');
+}
+
+/** Returns the number of dates from `from` to `to`, both included. */
+export function countDates({from, to}: DateRange): number {
+  const parseDate = (date: string) => DateTime.fromISO(date, {zone: 'utc'});
+  return parseDate(to).diff(parseDate(from), 'days').days + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({length: countDates(range)}, (_, index) =>
+    addDays(range.from, index),
+  );
+}
+
+/** Returns the Monday-to-Sunday week that contains `date`. */
+export function getWeek(date: string): DateRange {
+  const {weekday} = DateTime.fromISO(date, {zone: 'utc'});
+  return {from: addDays(date, 1 - weekday), to: addDays(date, 7 - weekday)};
 }
 
 /** Returns the first instant of `date`. Where midnight repeats, that is its first occurrence. */

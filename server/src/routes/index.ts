@@ -6,6 +6,8 @@ import {deviceRoutes} from './devices.js';
 import {healthRoutes} from './health.js';
 import {historyRoutes} from './history.js';
 import {shiftRoutes} from './shifts.js';
+import {timesheetRoutes} from './timesheets.js';
+import {todayRoutes} from './today.js';
 import {turnRoutes} from './turns.js';
 import {waitlistRoutes} from './waitlist.js';
 
@@ -19,4 +21,6 @@ export const routes: Route[] = [
   ...historyRoutes,
   ...shiftRoutes,
   ...breakRoutes,
+  ...todayRoutes,
+  ...timesheetRoutes,
 ];

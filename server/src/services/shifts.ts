@@ -7,33 +7,18 @@ import {
   type Member,
   type ShopSettings,
 } from '../domain/shopState.js';
-import {getShiftMinutes} from '../domain/workedTime.js';
 import {ApiError} from '../errors.js';
 import type {Acknowledgement} from '../schemas/common.js';
 import type {LocationFix, Shift} from '../schemas/shift.js';
 import {assertNoActiveTurn} from './breaks.js';
 import {closeBreak} from './breakTransitions.js';
+import {getShift} from './shiftRecords.js';
 import {
   getActiveMember,
   type MemberActor,
   type ShopScope,
 } from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
-
-async function getShift({db, now}: ShopScope, shiftId: string): Promise<Shift> {
-  const shift = await db
-    .selectFrom('shifts')
-    .selectAll()
-    .where('id', '=', shiftId)
-    .executeTakeFirstOrThrow();
-  const breaks = await db
-    .selectFrom('breaks')
-    .selectAll()
-    .where('shiftId', '=', shiftId)
-    .orderBy('startAt')
-    .execute();
-  return {...shift, breaks, ...getShiftMinutes({...shift, breaks}, now)};
-}
 
 /** Returns the location columns of a shift, or throws if the geofence refuses `fix`. */
 function verifyFix(shop: ShopSettings, fix: LocationFix) {
@@ -113,7 +98,7 @@ export function clockIn(
   return runShopTransaction(context, actor, async scope => {
     const member = getActiveMember(scope.state, membershipId);
     if (member.openShift) {
-      return getShift(scope, member.openShift.id);
+      return getShift(scope, actor, member.openShift.id);
     }
     if (!fix) {
       assertClockedInToday(scope, actor);
