@@ -17,6 +17,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       revoked_at timestamptz
     );
     create index on sessions (user_id);
+    create index on sessions (last_used_at);
 
     create table sign_in_codes (
       user_id uuid primary key references users on delete cascade,

@@ -5,6 +5,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create type late_arrival_policy as enum ('start_at_zero', 'start_at_minimum');
     create type membership_role as enum ('technician', 'manager');
     create type membership_status as enum ('invited', 'active', 'inactive');
+    create type service_color as enum (
+      '#EC4899', '#DC2626', '#F97316', '#EAB308', '#84CC16', '#15803D',
+      '#14B8A6', '#38BDF8', '#1D4ED8', '#A970F7', '#8B5E3C', '#64748B'
+    );
 
     create table shops (
       id uuid primary key default gen_random_uuid(),
@@ -32,7 +36,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table memberships (
       id uuid primary key default gen_random_uuid(),
       shop_id uuid not null references shops on delete cascade,
-      user_id uuid references users on delete set null,
+      user_id uuid unique references users on delete set null,
       email text,
       display_name text not null,
       role membership_role not null,
@@ -45,16 +49,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (shop_id, email)
     );
     create index on memberships (email);
-    create index on memberships (user_id);
-    create unique index memberships_one_active_per_user
-      on memberships (user_id) where status = 'active';
 
     create table services (
       id uuid primary key default gen_random_uuid(),
       sequence_number integer generated always as identity,
       shop_id uuid not null references shops on delete cascade,
       name text not null,
-      color_hex text not null,
+      color_hex service_color not null,
       duration_min integer not null,
       turn_weight double precision not null default 1,
       archived boolean not null default false

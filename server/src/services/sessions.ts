@@ -1,6 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import type {Context} from '../context.js';
 import type {Database} from '../db/database.js';
+import {sendNotification} from '../db/notifications.js';
 import {addMinutes} from '../domain/time.js';
 import {ApiError} from '../errors.js';
 import type {MemberActor} from './shopScope.js';
@@ -37,7 +38,50 @@ export async function createSession(
   return token;
 }
 
-/** For a user with no active membership: throws if she was deactivated and has no pending invite. */
+/**
+ * Revokes the user's sessions, or the subset that `filter` selects, and deletes their
+ * device tokens. The rows stay so that `authenticate` can report a deactivation.
+ */
+export async function revokeSessions(
+  db: Database,
+  userId: string,
+  now: Date,
+  filter: {onlyId?: string; exceptId?: string} = {},
+): Promise<void> {
+  let sessionIds = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId);
+  if (filter.onlyId) {
+    sessionIds = sessionIds.where('id', '=', filter.onlyId);
+  }
+  if (filter.exceptId) {
+    sessionIds = sessionIds.where('id', '!=', filter.exceptId);
+  }
+  await db
+    .updateTable('sessions')
+    .set({revokedAt: now})
+    .where('id', 'in', sessionIds)
+    .where('revokedAt', 'is', null)
+    .execute();
+  await db
+    .deleteFrom('deviceTokens')
+    .where('sessionId', 'in', sessionIds)
+    .execute();
+  await sendNotification(db, {kind: 'user', userId});
+}
+
+export async function deleteExpiredSessions(
+  db: Database,
+  now: Date,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', addMinutes(now, -IDLE_TIMEOUT_MIN))
+    .execute();
+}
+
+/** Throws if the user was deactivated and has no pending invite. */
 export async function assertNotDeactivated(
   db: Database,
   {userId, email}: {userId: string; email: string},
@@ -89,7 +133,7 @@ function findSession(db: Database, token: string) {
     .executeTakeFirst();
 }
 
-function createUnauthenticatedError(): ApiError {
+export function createUnauthenticatedError(): ApiError {
   return new ApiError(
     'UNAUTHENTICATED',
     'The session token is missing, unknown, expired or revoked.',

@@ -1,0 +1,80 @@
+import type {Context} from '../context.js';
+import {loadShop, saveShop} from '../db/shops.js';
+import {getBusinessDay} from '../domain/time.js';
+import {
+  type CreateShopRequest,
+  ruleFields,
+  type Shop,
+  type UpdateShopRequest,
+} from '../schemas/shop.js';
+import {getChangedFields} from './changedFields.js';
+import {releaseUser} from './memberships.js';
+import type {Caller} from './sessions.js';
+import type {MemberActor} from './shopScope.js';
+import {runShopTransaction} from './shopTransaction.js';
+
+/** Uses a plain transaction: the shop has no row to lock and no board to broadcast yet. */
+export function createShop(
+  context: Context,
+  {userId, email}: Caller,
+  {displayName, ...settings}: CreateShopRequest,
+): Promise<Shop> {
+  const now = context.clock.now();
+  return context.db.transaction().execute(async db => {
+    await releaseUser(db, userId);
+    const shop = await db
+      .insertInto('shops')
+      .values({
+        ...settings,
+        createdAt: now,
+        nextDeadlineAt: getBusinessDay(now, settings.timeZone).endAt,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const manager = await db
+      .insertInto('memberships')
+      .values({
+        shopId: shop.id,
+        userId,
+        email,
+        displayName,
+        role: 'manager',
+        status: 'active',
+        createdAt: now,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await db
+      .insertInto('auditEvents')
+      .values({
+        shopId: shop.id,
+        at: now,
+        actorId: manager.id,
+        action: 'shop.created',
+        details: '{}',
+      })
+      .execute();
+    return shop;
+  });
+}
+
+export function updateShop(
+  context: Context,
+  actor: MemberActor,
+  patch: UpdateShopRequest,
+): Promise<Shop> {
+  return runShopTransaction(context, actor, async ({db, events}) => {
+    const shop = await loadShop(db, actor.shopId);
+    const changedFields = getChangedFields(shop, patch);
+    if (changedFields.length === 0) {
+      return shop;
+    }
+    const isRuleChange = changedFields.some(field => field in ruleFields);
+    events.push({
+      actorId: actor.membershipId,
+      membershipId: null,
+      change: {action: isRuleChange ? 'rules.updated' : 'shop.updated'},
+    });
+    return saveShop(db, shop.id, patch);
+  });
+}
