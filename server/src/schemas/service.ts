@@ -38,12 +38,9 @@ export const createServiceSchema = z
     colorHex: serviceColorSchema,
     durationMin: z.int().min(1).max(480),
     turnWeight: z
-      .number()
-      .min(0)
-      .max(2)
-      .multipleOf(0.5)
-      .optional()
-      .describe('0, 0.5, 1, 1.5 or 2. A new service defaults to 1.'),
+      .union([0, 0.5, 1, 1.5, 2].map(weight => z.literal(weight)))
+      .meta({id: 'TurnWeight'})
+      .optional(),
   })
   .meta({id: 'CreateServiceRequest'});
 

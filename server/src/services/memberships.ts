@@ -3,6 +3,7 @@ import {selectStaff, updateMembership} from '../db/memberships.js';
 import {sendNotification} from '../db/notifications.js';
 import {saveShop} from '../db/shops.js';
 import {isClockedIn} from '../domain/shopState.js';
+import {getEntrySource} from '../domain/waitlist.js';
 import {ApiError, createNotFoundError} from '../errors.js';
 import type {Membership} from '../schemas/staff.js';
 import {createUnauthenticatedError, revokeSessions} from './sessions.js';
@@ -89,20 +90,19 @@ export async function assertNotLastManager(
   }
 }
 
-/** A customer who requested the technician becomes a walk-in for whoever serves her. */
 async function clearWaitlistRequests(
   {db, state}: ShopScope,
   membershipId: string,
 ): Promise<void> {
-  for (const {id, requestedMembershipId, source} of state.waitlist) {
-    if (requestedMembershipId === membershipId) {
+  for (const entry of state.waitlist) {
+    if (entry.requestedMembershipId === membershipId) {
       await db
         .updateTable('waitlistEntries')
         .set({
           requestedMembershipId: null,
-          source: source === 'customer_request' ? 'walk_in' : source,
+          source: getEntrySource(entry, null),
         })
-        .where('id', '=', id)
+        .where('id', '=', entry.id)
         .execute();
     }
   }
