@@ -1,4 +1,4 @@
-import {test as baseTest, inject} from 'vitest';
+import {test as baseTest, expect, inject} from 'vitest';
 import {ManualClock} from '../../dev/manualClock.js';
 import {
   createDatabaseName,
@@ -13,6 +13,7 @@ import {
 } from '../../src/productionContext.js';
 import {startServer} from '../../src/server.js';
 import {createShop} from './builders.js';
+import {LogRecorder} from './logRecorder.js';
 
 /** Saturday 2027-01-09, 09:00 in Los Angeles. */
 export const START_TIME = '2027-01-09T17:00:00.000Z';
@@ -24,22 +25,29 @@ export const test = baseTest
     return ensureDatabase(databaseName, inject('templateName'));
   })
   .extend('clock', () => new ManualClock(START_TIME))
-  .extend('context', ({databaseUrl, clock}, {onCleanup}) => {
+  // Every test that uses a context also checks that the most verbose log holds no secret.
+  .extend('log', ({onTestFailed}, {onCleanup}) => {
+    const log = new LogRecorder();
+    onTestFailed(() => console.error('Server errors:', log.getErrors()));
+    onCleanup(() => expect(log.findLeakedSecrets()).toEqual([]));
+    return log;
+  })
+  .extend('context', ({databaseUrl, clock, log}, {onCleanup}) => {
     const context = {
-      ...createProductionContext({databaseUrl, logLevel: 'error'}),
+      ...createProductionContext({databaseUrl, logLevel: 'trace'}, log),
       clock,
       pushSender: new RecordingPushSender(),
     };
     onCleanup(() => closeContext(context));
     return context;
   })
-  .extend('server', async ({context, databaseUrl}, {onCleanup}) => {
+  .extend('server', async ({context, databaseUrl, log}, {onCleanup}) => {
     const {port, stop} = await startServer({
       context,
       databaseUrl,
       host: '127.0.0.1',
       port: 0,
-      requestListener: createApp(context),
+      requestListener: log.observe(createApp(context)),
       isDeadlineJobEnabled: false,
     });
     onCleanup(stop);
