@@ -145,3 +145,16 @@ export async function getRotationEntry(shop, technician) {
   const {rotation} = await getBoard(shop);
   return rotation.find(entry => entry.membershipId === technician.id);
 }
+
+export async function addWaitingCustomer(shop, values = {}) {
+  const request = shop.manager.client
+    .post('/waitlist')
+    .send({serviceId: shop.service.id, ...values});
+  return (await request.expect(201)).body;
+}
+
+/** Returns today's history entries, newest first. */
+export async function getHistoryEntries(shop) {
+  const request = shop.manager.client.get('/history').query({limit: 5000});
+  return (await request.expect(200)).body.entries;
+}
