@@ -1,3 +1,4 @@
+import type {Service} from '../../src/schemas/service.js';
 import type {MemberActor} from '../../src/services/shopScope.js';
 import shopCenter from './shopCenter.json' with {type: 'json'};
 
@@ -40,7 +41,7 @@ export type ServiceKey = keyof typeof SERVICE_IDS;
 function defineService(
   key: ServiceKey,
   name: string,
-  colorHex: string,
+  colorHex: Service['colorHex'],
   durationMin: number,
   turnWeight = 1,
 ) {

@@ -1,6 +1,6 @@
-import {hash} from '@node-rs/argon2';
 import type {Database} from '../../src/db/database.js';
 import {addMinutes} from '../../src/domain/time.js';
+import {hashSecret} from '../../src/services/secrets.js';
 import {
   EXCLUDED_SERVICE_IDS,
   type MemberKey,
@@ -15,9 +15,9 @@ const DAY_MIN = 24 * 60;
 
 export const INVITE = {email: 'yen@example.com', inviteCode: 'YEN234'};
 
-/** Returns the user ids by email, except those of users who are now active in another shop. */
+/** Returns the user ids by email, except those of users who now belong to another shop. */
 async function upsertUsers(db: Database, createdAt: Date) {
-  const passwordHash = await hash(logins.password);
+  const passwordHash = await hashSecret(logins.password);
   const users = await db
     .insertInto('users')
     .values(
@@ -36,7 +36,6 @@ async function upsertUsers(db: Database, createdAt: Date) {
       'in',
       users.map(({id}) => id),
     )
-    .where('status', '=', 'active')
     .execute();
   return new Map(
     users

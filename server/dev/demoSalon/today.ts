@@ -5,9 +5,9 @@ import {addWaitlistEntrySchema} from '../../src/schemas/waitlist.js';
 import {assignTurn} from '../../src/services/assignment.js';
 import {endBreak, startBreak} from '../../src/services/breaks.js';
 import {adjustCredit} from '../../src/services/creditAdjustments.js';
+import {applyDeadline} from '../../src/services/deadlines.js';
 import {clockIn, clockOut} from '../../src/services/shifts.js';
 import type {MemberActor} from '../../src/services/shopScope.js';
-import {runShopTransaction} from '../../src/services/shopTransaction.js';
 import {finishTurn, startTurn} from '../../src/services/turns.js';
 import {addWaitlistEntry} from '../../src/services/waitlist.js';
 import {ManualClock} from '../manualClock.js';
@@ -83,11 +83,7 @@ function createDeskSteps(context: Context, manager: MemberActor): Step[] {
       '14:05',
       () => adjustCredit(context, manager, MEMBERSHIP_IDS.tina, adjustment),
     ],
-    // Any transaction applies the break transitions that are due.
-    [
-      AUTO_BREAK_TIME,
-      () => runShopTransaction(context, manager, async () => {}),
-    ],
+    [AUTO_BREAK_TIME, () => applyDeadline(context, manager.shopId)],
     ['14:37', () => addWaitlistEntry(context, manager, walkIn)],
     ['14:39', () => addWaitlistEntry(context, manager, request)],
   ];

@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import type {Context} from '../context.js';
 import {sortRotation} from '../domain/rotation.js';
 import {
@@ -14,6 +13,7 @@ import type {
   UpdateWaitlistEntryRequest,
 } from '../schemas/waitlist.js';
 import {createTurn, getOfferedService} from './assignment.js';
+import {getChangedFields} from './changedFields.js';
 import {
   getActiveMember,
   getService,
@@ -142,7 +142,7 @@ export function updateWaitlistEntry(
     assertEntryIsOpen(scope, entryId);
     const entry = {...previous, ...request};
     entry.source = getEntrySource(entry, entry.requestedMembershipId);
-    if (isDeepStrictEqual(entry, previous)) {
+    if (getChangedFields(previous, entry).length === 0) {
       return entry;
     }
     assertValidReferences(scope, entry, previous);

@@ -7,6 +7,7 @@ import {findAfternoonTimeZone} from '../../dev/demoSalon/timeZone.js';
 import {addMinutes} from '../../src/domain/time.js';
 import {getBoard} from '../../src/services/board.js';
 import {getHistory} from '../../src/services/history.js';
+import {listShifts} from '../../src/services/shiftRecords.js';
 import {createMember} from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 
@@ -54,6 +55,24 @@ test('no demo walk-in overrides the rotation', async ({context}) => {
   ]);
 });
 
+test('the past has one corrected shift and one that needs attention', async ({
+  context,
+  clock,
+}) => {
+  const {timeZone} = await seedDemoSalon(context);
+
+  const shifts = await listShifts(
+    {db: context.db, now: clock.now()},
+    getActor('grace', timeZone),
+    {},
+  );
+
+  expect(shifts.flatMap(shift => shift.corrections)).toHaveLength(1);
+  expect(shifts.flatMap(shift => shift.attentionReason ?? [])).toEqual([
+    'longer_than_16_hours',
+  ]);
+});
+
 test('an afternoon time zone exists throughout the year', () => {
   const hours = Array.from({length: 365 * 24}, (_, hour) => hour).filter(
     hour => hour % 5 === 0,
@@ -91,11 +110,15 @@ test('a demo account that joined another shop stays in it', async ({
   const {membershipIds} = await seedDemoSalon(context);
   const {db} = context;
   const {userId} = await db
-    .updateTable('memberships')
-    .set({status: 'inactive'})
+    .selectFrom('memberships')
+    .select('userId')
     .where('id', '=', membershipIds.amy)
-    .returning('userId')
     .executeTakeFirstOrThrow();
+  await db
+    .updateTable('memberships')
+    .set({userId: null})
+    .where('id', '=', membershipIds.amy)
+    .execute();
   const {id} = await createMember(shop, 'Amy', {userId});
 
   await seedDemoSalon(context);
