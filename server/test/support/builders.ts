@@ -158,3 +158,24 @@ export async function getHistoryEntries(shop) {
   const request = shop.manager.client.get('/history').query({limit: 5000});
   return (await request.expect(200)).body.entries;
 }
+
+export function updateShop(shop, values) {
+  return shop.manager.client.patch('/shop').send(values).expect(200);
+}
+
+export function requestMove(shop, technician, targetPosition) {
+  return shop.manager.client
+    .post('/rotation/move')
+    .send({membershipId: technician.id, targetPosition});
+}
+
+export function requestAdjustment(shop, technician, values = {}) {
+  return shop.manager.client
+    .post(`/staff/${technician.id}/adjustments`)
+    .send({amount: 0.5, reason: 'Late', ...values});
+}
+
+/** Returns the manager's pending request for `operation`, such as `cancel` or `reassign`. */
+export function requestTurnOperation(shop, turn, operation, body?) {
+  return shop.manager.client.post(`/turns/${turn.id}/${operation}`).send(body);
+}

@@ -1,5 +1,5 @@
 import {expect} from 'vitest';
-import {runShopTransaction} from '../../../src/services/shopTransaction.js';
+import {applyDeadline} from '../../../src/services/deadlines.js';
 import {
   addWaitingCustomer,
   assignTurn,
@@ -73,12 +73,7 @@ export function createCommands(shop, technicians, services) {
     'clock-out': name => postAsDesk(`${getStaffPath(name)}/clock-out`),
     'start-break': name => postAsDesk(`${getStaffPath(name)}/breaks/start`),
     'end-break': name => postAsDesk(`${getStaffPath(name)}/breaks/end`),
-    'apply-deadlines': () =>
-      runShopTransaction(
-        shop.server.context,
-        {shopId: shop.id, membershipId: null},
-        async () => {},
-      ),
+    'apply-deadlines': () => applyDeadline(shop.server.context, shop.id),
     assign: assignCustomer,
     'assign-next': async (customer, service, name) => {
       const board = await getBoard(shop);
