@@ -6,16 +6,9 @@ export function createNetworkStatus(): NetworkStatus {
   // By default NetInfo polls a Google address to test internet access.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    onChange(listener) {
-      // NetInfo also emits for details such as signal strength.
-      let wasOnline: boolean | undefined;
-      return NetInfo.addEventListener(({isConnected}) => {
-        const isOnline = isConnected !== false;
-        if (isOnline !== wasOnline) {
-          wasOnline = isOnline;
-          listener(isOnline);
-        }
-      });
-    },
+    onChange: listener =>
+      NetInfo.addEventListener(({isConnected}) =>
+        listener(isConnected !== false),
+      ),
   };
 }
