@@ -57,10 +57,22 @@ export const REQUEST_BUILDERS = {
   cancel: (shop, {turn}) => requestTurnOperation(shop, turn, 'cancel'),
   reopen: (shop, {finishedTurn}) =>
     requestTurnOperation(shop, finishedTurn, 'reopen'),
-  reassign: (shop, {turn, technician}) =>
-    requestTurnOperation(shop, turn, 'reassign', {membershipId: technician.id}),
-  changeService: (shop, {turn, service}) =>
-    requestTurnOperation(shop, turn, 'change-service', {serviceId: service.id}),
+  reassignActive: (shop, {activeTurn, technician}) =>
+    requestTurnOperation(shop, activeTurn, 'reassign', {
+      membershipId: technician.id,
+    }),
+  reassignFinished: (shop, {finishedTurn, technician}) =>
+    requestTurnOperation(shop, finishedTurn, 'reassign', {
+      membershipId: technician.id,
+    }),
+  changeActiveService: (shop, {activeTurn, service}) =>
+    requestTurnOperation(shop, activeTurn, 'change-service', {
+      serviceId: service.id,
+    }),
+  changeFinishedService: (shop, {finishedTurn, service}) =>
+    requestTurnOperation(shop, finishedTurn, 'change-service', {
+      serviceId: service.id,
+    }),
   move: (shop, {technician, itemIndex}) =>
     requestMove(shop, technician, (itemIndex % 3) + 1),
   adjust: (shop, {technician, amount}) =>
@@ -79,23 +91,24 @@ export const REQUEST_BUILDERS = {
       .send({membershipId: technician.id}),
 };
 
-export const actionArbitrary = fc.record({
-  name: fc.noBias(
-    fc.oneof(
+/** Without noBias, the indexes cluster at their bounds and select the same few targets. */
+export const actionArbitrary = fc.noBias(
+  fc.record({
+    name: fc.oneof(
       {weight: 3, arbitrary: fc.constantFrom(...Object.keys(REQUEST_BUILDERS))},
       {
-        weight: 2,
+        weight: 1,
         arbitrary: fc.constantFrom('assign', 'start', 'finish', 'clockIn'),
       },
     ),
-  ),
-  technicianIndex: fc.nat(19),
-  serviceIndex: fc.nat(19),
-  itemIndex: fc.nat(19),
-  source: fc.constantFrom('walk_in', 'customer_request', 'appointment'),
-  amount: fc.constantFrom(-1, 0, 0.5, 1.5),
-  elapsedMin: fc.nat(10),
-});
+    technicianIndex: fc.nat(19),
+    serviceIndex: fc.nat(19),
+    itemIndex: fc.nat(19),
+    source: fc.constantFrom('walk_in', 'customer_request', 'appointment'),
+    amount: fc.constantFrom(-1, 0, 0.5, 1.5),
+    elapsedMin: fc.nat(10),
+  }),
+);
 
 export const rulesArbitrary = fc.record({
   requestCountsAsTurn: fc.boolean(),

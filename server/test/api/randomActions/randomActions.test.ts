@@ -3,6 +3,7 @@ import {expect} from 'vitest';
 import {applyDeadline} from '../../../src/services/deadlines.js';
 import {
   clockInTechnicians,
+  completeTurn,
   createMember,
   createService,
   createShop,
@@ -96,7 +97,7 @@ async function expectInvariants(shop, board) {
   }
 }
 
-/** Three technicians are clocked in; two can arrive late. */
+/** Three technicians have finished one turn each; two can arrive late. */
 async function createSalon(server, rules) {
   const shop = await createShop(server, rules);
   const technicians = [
@@ -104,6 +105,9 @@ async function createSalon(server, rules) {
     await createMember(shop, 'Kim'),
     await createMember(shop, 'Rosa'),
   ];
+  for (const technician of technicians.slice(0, 3)) {
+    await completeTurn(shop, technician);
+  }
   const services = [shop.service];
   for (const turnWeight of [0, 0.5, 2]) {
     services.push(await createService(shop, {turnWeight}));
