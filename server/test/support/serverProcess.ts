@@ -2,6 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {onTestFinished} from 'vitest';
+import {findAfternoonTimeZone} from '../../dev/demoSalon/timeZone.js';
 import {createClient, createShop} from './builders.js';
 import {waitUntil} from './liveClient.js';
 
@@ -33,12 +34,11 @@ export async function startServerProcess(databaseUrl) {
   return {...serverProcess, url: `http://127.0.0.1:${port}`};
 }
 
-/** A server process uses the system clock, so the shop gets a zone in which it is about noon. */
-export function createProcessShop(context, {url}, values = {}) {
+/** A server process uses the system clock, so the shop gets a zone that is far from midnight. */
+export function createProcessShop(context, {url}) {
   context.clock.set(new Date());
-  const hoursWest = new Date().getUTCHours() - 12;
-  const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-  return createShop({context, url}, {timeZone, ...values});
+  const timeZone = findAfternoonTimeZone(new Date());
+  return createShop({context, url}, {timeZone});
 }
 
 /** Returns `shop` with its manager connected to another server process. */
