@@ -8,6 +8,8 @@ export const colors = {
   divider: '#EFE9EF',
   inputBorder: '#DDD3DE',
   track: '#ECE6EC',
+  skeleton: 'rgba(102, 72, 104, 0.1)',
+  controlBorder: '#988C9A',
   surface: '#FFFFFF',
   surfaceMuted: '#F5F1F6',
   card: 'rgba(255, 255, 255, 0.8)',

@@ -9,6 +9,7 @@ export const spacing = {
 } as const;
 
 export const radii = {
+  xs: 6,
   sm: 10,
   input: 14,
   button: 16,

@@ -1,0 +1,100 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {type ReactNode, type Ref, useContext} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, shadows, sizes, spacing} from '../../theme';
+import PageBackground from './PageBackground';
+import {usePendingPress} from './usePendingPress';
+
+interface Props {
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. Not for tab screens. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => PromiseLike<unknown>;
+  /** Uses the whole width of a tablet. */
+  isWide?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+const ScreenLayout = ({
+  header,
+  footer,
+  onRefresh,
+  isWide = false,
+  scrollRef,
+  children,
+}: Props) => {
+  const insets = useSafeAreaInsets();
+  const refresh = usePendingPress(async () => await onRefresh?.());
+  // The tab bar overlaps the screen by its corner radius.
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? radii.sheet : insets.bottom;
+  const columnStyle = [styles.column, !isWide && styles.phoneColumn];
+
+  return (
+    <View style={styles.page}>
+      <PageBackground />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.page, {marginLeft: insets.left, marginRight: insets.right}]}>
+        <View style={{height: insets.top}} />
+        {header && <View style={[columnStyle, styles.header]}>{header}</View>}
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            columnStyle,
+            styles.content,
+            {paddingBottom: spacing.lg + (footer ? 0 : bottomInset)},
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refresh.isPending}
+                onRefresh={refresh.handlePress}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+              />
+            )
+          }>
+          {children}
+        </ScrollView>
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              {paddingBottom: Math.max(spacing.md, bottomInset)},
+            ]}>
+            <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
+  phoneColumn: {maxWidth: sizes.maxContentWidth},
+  header: {gap: spacing.sm, paddingVertical: spacing.sm},
+  content: {flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xs},
+  footer: {
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bar,
+  },
+  footerContent: {gap: spacing.sm},
+});
+
+export default ScreenLayout;
