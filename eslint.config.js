@@ -36,6 +36,7 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     rules: {'@typescript-eslint/no-explicit-any': 'error'},
   },
+  {files: ['src/api/generated*'], rules: {'dot-notation': 'off'}},
   forbidImports(['dev/**'], ['test', 'e2e']),
   forbidImports(['App.tsx'], getLayersAbove('navigation')),
   ...LAYERS.map(layer =>
@@ -60,7 +61,8 @@ module.exports = [
               '.*[lL]abel',
               '.*[tT]itle',
               '.*[mM]essage',
-              '.*[hH]int',
+              'hint',
+              'accessibilityHint',
               'placeholder',
               'detail',
               'eyebrow',

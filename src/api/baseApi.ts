@@ -4,5 +4,7 @@ import {sendRequest} from './baseQuery';
 /** `generatedApi.ts` injects the endpoints. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
+  // A screen shows its cached data at once and replaces it with a fresh response.
+  refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

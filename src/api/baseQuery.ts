@@ -23,10 +23,17 @@ function convertToFailure(error: unknown): ApiFailure {
     : {code: 'NO_CONNECTION', message: String(error)};
 }
 
-export const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
-  {body, headers, ...request},
-  {getState, extra, signal},
-) => {
+export interface RequestMeta {
+  isWrite: boolean;
+}
+
+export const sendRequest: BaseQueryFn<
+  ApiRequest,
+  unknown,
+  ApiFailure,
+  object,
+  RequestMeta
+> = async ({body, headers, ...request}, {getState, extra, signal}) => {
   const {httpClient} = extra as {httpClient: AxiosInstance};
   const getToken = () => (getState() as SessionState).session.token;
   const token = getToken();
@@ -50,5 +57,5 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
       error: {code: 'NO_CONNECTION', message: 'The session token changed.'},
     };
   }
-  return result;
+  return {...result, meta: {isWrite: (request.method ?? 'GET') !== 'GET'}};
 };

@@ -1,0 +1,3 @@
+import type en from '../en/assign';
+
+export default {} satisfies typeof en;

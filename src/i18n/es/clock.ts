@@ -1,0 +1,3 @@
+import type en from '../en/clock';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/manage';
+
+export default {} satisfies typeof en;

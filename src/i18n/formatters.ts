@@ -1,0 +1,99 @@
+import type {TFunction} from 'i18next';
+import {padTwoDigits} from '../utils/time';
+
+const DATE_STYLES = {
+  /** Sat */
+  weekday: {weekday: 'short'},
+  /** Jan 9 */
+  monthDay: {month: 'short', day: 'numeric'},
+  /** Sat, Jan 9 */
+  short: {weekday: 'short', month: 'short', day: 'numeric'},
+  /** Saturday, January 9 */
+  long: {weekday: 'long', month: 'long', day: 'numeric'},
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const MAX_LISTED_NAMES = 3;
+
+/** Constructing an Intl.DateTimeFormat is slow on Hermes, and every row of a list needs one. */
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getDateTimeFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+) {
+  const key = JSON.stringify([locale, options]);
+  const format =
+    dateTimeFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  dateTimeFormats.set(key, format);
+  return format;
+}
+
+/** Formats a multiple of one half: `2½`, `½`, `−1`. */
+export function formatCredit(credit: number): string {
+  const sign = credit < 0 ? '−' : '';
+  const whole = Math.trunc(Math.abs(credit));
+  return Number.isInteger(credit)
+    ? `${sign}${whole}`
+    : `${sign}${whole || ''}½`;
+}
+
+export function formatSignedCredit(amount: number): string {
+  return `${amount > 0 ? '+' : ''}${formatCredit(amount)}`;
+}
+
+export function createFormatters(t: TFunction, timeZone: string) {
+  const locale = t('common.locale');
+  return {
+    locale,
+
+    /** Formats an instant as the shop's wall-clock time. */
+    formatTime: (instant: string | number) =>
+      getDateTimeFormat(locale, {
+        timeZone,
+        hour: 'numeric',
+        minute: '2-digit',
+      }).format(new Date(instant)),
+
+    /** Formats a `YYYY-MM-DD` date, which no time zone may shift. */
+    formatDate: (date: string, style: keyof typeof DATE_STYLES) =>
+      getDateTimeFormat(locale, {
+        timeZone: 'UTC',
+        ...DATE_STYLES[style],
+      }).format(new Date(date)),
+
+    /** `45 min` or `7 h 30 min`. */
+    formatDuration: (totalMin: number) =>
+      totalMin < 60
+        ? t('common.minutes', {minutes: totalMin})
+        : t('common.hoursAndMinutes', {
+            hours: Math.floor(totalMin / 60),
+            minutes: padTwoDigits(totalMin % 60),
+          }),
+
+    /** `½ turn`, `1 turn` or `2½ turns`. */
+    formatTurns: (credit: number) =>
+      t('common.turns', {
+        count: credit === 0 ? 0 : Math.ceil(Math.abs(credit)),
+        credit: formatCredit(credit),
+      }),
+
+    /** `Linh and Hana`, or `Linh, Hana and 4 others`. */
+    formatNames(names: string[]): string {
+      const items =
+        names.length > MAX_LISTED_NAMES
+          ? [
+              ...names.slice(0, 2),
+              t('common.others', {count: names.length - 2}),
+            ]
+          : names;
+      return items.length > 1
+        ? t('common.list', {
+            first: items.slice(0, -1).join(', '),
+            last: items.at(-1),
+          })
+        : items.join('');
+    },
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

@@ -1,0 +1,3 @@
+import type en from '../en/board';
+
+export default {} satisfies typeof en;

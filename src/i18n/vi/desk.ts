@@ -1,0 +1,3 @@
+import type en from '../en/desk';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,50 @@
+import type en from '../en/errors';
+
+export default {
+  NO_CONNECTION: 'Không có kết nối',
+  VALIDATION_FAILED: 'Có thông tin chưa hợp lệ. Hãy kiểm tra rồi thử lại.',
+  UNAUTHENTICATED: 'Bạn đã bị đăng xuất. Hãy đăng nhập lại.',
+  INVALID_CREDENTIALS: 'Email hoặc mật khẩu không đúng.',
+  MEMBERSHIP_INACTIVE: 'Quyền vào tiệm của bạn đã bị tắt. Hãy hỏi quản lý.',
+  NO_SHOP: 'Bạn chưa thuộc tiệm nào.',
+  SHOP_INACTIVE: 'Tài khoản tiệm đã ngừng hoạt động',
+  FORBIDDEN: 'Chỉ quản lý mới làm được việc này.',
+  NOT_FOUND: 'Mục này không còn nữa.',
+  FINISH_TURN_FIRST: 'Hãy làm xong tua trước',
+  TECHNICIAN_UNAVAILABLE: 'Thợ này hiện không rảnh.',
+  INVALID_TURN_STATE: 'Tua này đã thay đổi. Hãy xem lại bảng tua.',
+  TURN_CANCELLED: 'Tua này đã bị hủy',
+  NOT_CLOCKED_IN: 'Cần vào ca trước.',
+  SERVICE_ARCHIVED: 'Dịch vụ này đã được lưu trữ. Hãy chọn dịch vụ khác.',
+  SERVICE_NAME_TAKEN: 'Đã có dịch vụ khác mang tên này.',
+  SERVICE_LIMIT_REACHED: 'Tiệm đã đạt số dịch vụ tối đa.',
+  STAFF_LIMIT_REACHED: 'Tiệm đã đạt số nhân viên tối đa.',
+  WAITLIST_LIMIT_REACHED: 'Danh sách chờ đã đầy.',
+  WAITLIST_ENTRY_CLOSED: 'Khách này không còn trong danh sách chờ.',
+  TURN_FROM_EARLIER_DATE: 'Chỉ sửa được các tua của hôm nay.',
+  EMAIL_TAKEN: 'Email này đã có tài khoản. Hãy đăng nhập.',
+  ALREADY_IN_SHOP: 'Tài khoản này đã thuộc một tiệm.',
+  ALREADY_ON_STAFF: 'Đã có nhân viên dùng email này.',
+  INVALID_MEMBERSHIP_STATE: 'Hiện không thể làm việc này cho người này.',
+  LAST_MANAGER:
+    'Tiệm cần có quản lý. Hãy giao quyền quản lý cho người khác trước.',
+  SHIFT_OVERLAP: 'Giờ này trùng với một ca khác.',
+  SHIFT_CHANGED:
+    'Ca này vừa thay đổi trong lúc bạn sửa. Hãy kiểm tra rồi thử lại.',
+  PAYLOAD_TOO_LARGE: 'Nội dung quá dài. Hãy rút ngắn rồi thử lại.',
+  OUT_OF_ZONE: 'Chỉ vào ca được khi ở tiệm.',
+  LOW_ACCURACY: 'Vị trí chưa đủ chính xác. Hãy ra gần cửa sổ rồi thử lại.',
+  LOCATION_REQUIRED: 'Cần vị trí của bạn để xác nhận bạn đang ở tiệm.',
+  INVALID_INVITE_CODE:
+    'Mã không dùng được. Có thể mã đã hết hạn hoặc dành cho email khác.',
+  INVALID_SIGN_IN_CODE:
+    'Mã không dùng được. Hãy kiểm tra email hoặc xin mã mới.',
+  TIMES_REVERSED: 'Giờ kết thúc phải sau giờ bắt đầu.',
+  TIME_IN_FUTURE: 'Giờ này chưa tới.',
+  BREAK_OUTSIDE_SHIFT: 'Giờ nghỉ phải nằm trong ca.',
+  BREAK_OVERLAP: 'Có hai lần nghỉ trùng giờ.',
+  RATE_LIMITED: 'Thử quá nhiều lần. Hãy chờ 15 phút rồi thử lại.',
+  INTERNAL_ERROR: 'Đã có lỗi. Hãy thử lại.',
+  DATABASE_UNAVAILABLE:
+    'Turnbloom tạm thời gián đoạn. Hãy thử lại sau giây lát.',
+} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/timesheets';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/today';
+
+export default {} satisfies typeof en;

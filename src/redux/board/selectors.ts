@@ -1,0 +1,59 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getShortName} from '../../utils/names';
+import {selectMembershipId} from '../session/selectors';
+import type {RootState} from '../store';
+
+export const selectBoard = (state: RootState) => state.board.snapshot;
+
+export const selectBoardVersion = (state: RootState) =>
+  state.board.snapshot?.version;
+
+export const selectIsBoardFromServer = (state: RootState) =>
+  state.board.isFromServer;
+
+export const selectBoardLoadErrorCode = (state: RootState) =>
+  state.board.loadErrorCode;
+
+export const selectAlertedTurnId = (state: RootState) =>
+  state.board.alertedTurnId;
+
+export const selectOpenTurnId = (state: RootState) => state.board.openTurnId;
+
+/** The signed-in member's rotation entry; undefined while she is not clocked in. */
+export function selectOwnEntry(state: RootState) {
+  const ownId = selectMembershipId(state);
+  return selectBoard(state)?.rotation.find(
+    entry => entry.membershipId === ownId,
+  );
+}
+
+export function selectOwnTurn(state: RootState) {
+  const ownId = selectMembershipId(state);
+  return selectBoard(state)?.activeTurns.find(
+    turn => turn.membershipId === ownId,
+  );
+}
+
+export const selectServicesById = createSelector(
+  (state: RootState) => selectBoard(state)?.services,
+  (services = []) => new Map(services.map(service => [service.id, service])),
+);
+
+/** The rotation followed by the members who are off duty. */
+export const selectTurnRecords = createSelector(selectBoard, board =>
+  board ? [...board.rotation, ...board.offDuty] : [],
+);
+
+/** The name by which a sentence refers to each member. */
+export const selectShortNamesById = createSelector(
+  selectTurnRecords,
+  records => {
+    const names = records.map(record => record.displayName);
+    return new Map(
+      records.map(({membershipId, displayName}) => [
+        membershipId,
+        getShortName(displayName, names),
+      ]),
+    );
+  },
+);

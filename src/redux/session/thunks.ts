@@ -1,0 +1,58 @@
+import {api} from '../../api/generatedApi';
+import type {AppThunk} from '../store';
+import {
+  sessionEnded,
+  sessionRestored,
+  sessionStarted,
+  type SignOutReason,
+} from './slice';
+
+export function refreshAccount(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(
+      api.endpoints.getAccount.initiate(undefined, {track: false}),
+    );
+  };
+}
+
+/** Removes the token and every stored trace of the account from this phone. */
+export function endSession(
+  reason: SignOutReason | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {tokenStorage}) => {
+    dispatch(sessionEnded(reason));
+    dispatch(api.util.resetApiState());
+    await tokenStorage.clearToken();
+  };
+}
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {tokenStorage}) => {
+    // The iOS Keychain survives an uninstall, and an unreadable token is as good as none.
+    const token = getState().session.hasLaunched
+      ? await tokenStorage.readToken().catch(() => null)
+      : null;
+    if (!token) {
+      await dispatch(endSession(null));
+      return;
+    }
+    dispatch(sessionRestored(token));
+    await dispatch(refreshAccount());
+  };
+}
+
+export function startSession(token: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {tokenStorage}) => {
+    await tokenStorage.writeToken(token);
+    dispatch(sessionStarted(token));
+    await dispatch(refreshAccount());
+  };
+}
+
+/** Signs out on this phone even if the server is unreachable; the session then expires there. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.signOut.initiate(undefined, {track: false}));
+    await dispatch(endSession('requested'));
+  };
+}

@@ -1,0 +1,59 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Board: undefined;
+  Clock: undefined;
+  Today: undefined;
+  Manage: undefined;
+  Settings: undefined;
+};
+
+type AccountParamList = {
+  Loading: undefined;
+  SignIn: undefined;
+};
+
+type BoardParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Assign: {membershipId?: string} | undefined;
+};
+
+type DeskParamList = {
+  TurnSheet: undefined;
+  TurnRules: undefined;
+};
+
+type ManageParamList = {
+  ShopSetup: undefined;
+  Services: undefined;
+  Staff: undefined;
+};
+
+type SettingsParamList = {
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};
+
+type TimesheetParamList = {
+  Timesheets: undefined;
+  ShiftEditor: {shiftId: string};
+};
+
+export type RootParamList = AccountParamList &
+  BoardParamList &
+  DeskParamList &
+  ManageParamList &
+  SettingsParamList &
+  TimesheetParamList;
+
+export type ScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}
