@@ -25,7 +25,11 @@ const QueryView = <Data,>({
     return (
       <>
         {error && (
-          <Notice tone="warning" icon={WifiOff} message={t('common.staleData')} />
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            message={t('common.staleData')}
+          />
         )}
         {children(currentData)}
       </>

@@ -5,14 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import {
-  colors,
-  opacities,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../../theme';
+import {colors, opacities, radii, shadows, sizes, spacing} from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 import {type PressHandler, usePendingPress} from './usePendingPress';

@@ -73,7 +73,11 @@ const LabeledInput = ({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
           {...inputProps}
         />
         {secureTextEntry && (

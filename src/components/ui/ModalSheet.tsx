@@ -46,7 +46,9 @@ const ModalSheet = ({isVisible, title, onClose, footer, children}: Props) => {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(DRAG_START_DISTANCE)
-    .onUpdate(({translationY}) => dragOffset.setValue(Math.max(0, translationY)))
+    .onUpdate(({translationY}) =>
+      dragOffset.setValue(Math.max(0, translationY)),
+    )
     .onEnd(({translationY}) => {
       if (translationY > DISMISS_DISTANCE) {
         onClose();

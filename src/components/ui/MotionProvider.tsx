@@ -31,7 +31,8 @@ const MotionProvider = ({children}: {children: ReactNode}) => {
   }, []);
 
   return (
-    <TransitionContext value={isReduced ? REDUCED_TRANSITION_MS : TRANSITION_MS}>
+    <TransitionContext
+      value={isReduced ? REDUCED_TRANSITION_MS : TRANSITION_MS}>
       {children}
     </TransitionContext>
   );

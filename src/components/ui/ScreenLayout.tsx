@@ -45,7 +45,10 @@ const ScreenLayout = ({
       <PageBackground />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.page, {marginLeft: insets.left, marginRight: insets.right}]}>
+        style={[
+          styles.page,
+          {marginLeft: insets.left, marginRight: insets.right},
+        ]}>
         <View style={{height: insets.top}} />
         {header && <View style={[columnStyle, styles.header]}>{header}</View>}
         <ScrollView

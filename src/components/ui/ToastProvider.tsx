@@ -31,7 +31,10 @@ const ToastProvider = ({children}: {children: ReactNode}) => {
 
   useEffect(() => {
     if (message) {
-      const timer = setTimeout(() => setMessage(null), DURATION_MS[message.kind]);
+      const timer = setTimeout(
+        () => setMessage(null),
+        DURATION_MS[message.kind],
+      );
       return () => clearTimeout(timer);
     }
   }, [message]);

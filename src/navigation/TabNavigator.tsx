@@ -1,0 +1,25 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import BoardScreen from '../screens/board/BoardScreen';
+import type {TabParamList} from '../types/navigation';
+import {renderScreenBoundary} from './ScreenBoundary';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+const TabNavigator = () => (
+  <Tab.Navigator
+    tabBar={renderTabBar}
+    screenLayout={renderScreenBoundary}
+    screenOptions={{headerShown: false}}>
+    <Tab.Screen name="Board" component={BoardScreen} />
+  </Tab.Navigator>
+);
+
+export default TabNavigator;
