@@ -1,0 +1,66 @@
+import {nanoid} from '@reduxjs/toolkit';
+import type {PushPayload} from '../../src/api/generatedApi';
+import type {
+  NotificationService,
+  PushService,
+} from '../../src/types/notifications';
+import type {SimulatedPhone} from './simulatedPhone';
+
+export function createPushService(phone: SimulatedPhone): PushService {
+  const token = nanoid();
+  const messageListeners = new Set<(payload: PushPayload) => void>();
+  return {
+    register: async () => token,
+    onMessage(listener) {
+      messageListeners.add(listener);
+      return () => messageListeners.delete(listener);
+    },
+    onOpen(listener) {
+      function reportTap() {
+        const payload = phone.state.tappedNotification;
+        if (payload) {
+          phone.update({tappedNotification: null});
+          listener(payload);
+        }
+      }
+      reportTap();
+      return phone.subscribe(reportTap);
+    },
+    async deliver(message) {
+      messageListeners.forEach(listener => listener(message.payload));
+      const {notificationPermission, notifications} = phone.state;
+      if (notificationPermission === 'granted') {
+        const others = notifications.filter(({id}) => id !== message.id);
+        phone.update({notifications: [...others, message]});
+      }
+    },
+  };
+}
+
+export function createNotificationService(
+  phone: SimulatedPhone,
+): NotificationService {
+  return {
+    getPermission: async () => phone.state.notificationPermission,
+    async requestPermission() {
+      const {notificationPermission, notificationPromptAnswer} = phone.state;
+      if (notificationPermission === 'undetermined') {
+        phone.update({notificationPermission: notificationPromptAnswer});
+      }
+      return phone.state.notificationPermission;
+    },
+    openSettings: async () =>
+      phone.update({
+        openedSettings: [...phone.state.openedSettings, 'notifications'],
+      }),
+    configureChannels: async () => {},
+    replaceScheduled: async scheduledNotifications =>
+      phone.update({scheduledNotifications}),
+    clearAll: async () =>
+      phone.update({notifications: [], scheduledNotifications: []}),
+    startBackgroundConnection: async backgroundConnection =>
+      phone.update({backgroundConnection}),
+    stopBackgroundConnection: async () =>
+      phone.update({backgroundConnection: null}),
+  };
+}
