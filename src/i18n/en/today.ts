@@ -1,1 +1,4 @@
-export default {};
+export default {
+  chooseDate: 'Choose a day',
+  chooseTime: 'Choose a time',
+};

@@ -1,3 +1,6 @@
 import type en from '../en/today';
 
-export default {} satisfies typeof en;
+export default {
+  chooseDate: 'Elige un día',
+  chooseTime: 'Elige una hora',
+} satisfies typeof en;

@@ -1,3 +1,6 @@
 import type en from '../en/today';
 
-export default {} satisfies typeof en;
+export default {
+  chooseDate: 'Chọn ngày',
+  chooseTime: 'Chọn giờ',
+} satisfies typeof en;
