@@ -8,10 +8,12 @@ import {
 import {
   addShiftSchema,
   correctShiftSchema,
+  previewShiftSchema,
 } from '../schemas/shiftCorrection.js';
-import {shiftRecordSchema} from '../schemas/timesheet.js';
+import {shiftPreviewSchema, shiftRecordSchema} from '../schemas/timesheet.js';
 import {currentShiftSchema} from '../schemas/today.js';
 import {addShift, correctShift} from '../services/shiftCorrections.js';
+import {previewShift} from '../services/shiftPreview.js';
 import {getPermittedShift} from '../services/shiftRecords.js';
 import {clockIn, clockOut} from '../services/shifts.js';
 import {getCurrentShift} from '../services/today.js';
@@ -118,5 +120,17 @@ export const shiftRoutes = [
       status: 201,
     },
     ({context, caller, body}) => addShift(context, caller, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'previewShift',
+      summary: "Validate a shift's times and get its minutes, storing nothing",
+      method: 'post',
+      path: '/shifts/preview',
+      access: 'manager',
+      body: previewShiftSchema,
+      response: shiftPreviewSchema,
+    },
+    ({context, caller, body}) => previewShift(context, caller, body),
   ),
 ];

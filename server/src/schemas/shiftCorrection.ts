@@ -85,7 +85,16 @@ export const addShiftSchema = z
   })
   .meta({id: 'AddShiftRequest'});
 
+export const previewShiftSchema = correctShiftSchema
+  .omit({revision: true, reason: true})
+  .extend({
+    membershipId: idSchema,
+    shiftId: idSchema.optional().describe('Omitted for a new shift.'),
+  })
+  .meta({id: 'PreviewShiftRequest'});
+
 export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
 export type ShiftCorrection = z.infer<typeof shiftCorrectionSchema>;
 export type CorrectShiftRequest = z.infer<typeof correctShiftSchema>;
 export type AddShiftRequest = z.infer<typeof addShiftSchema>;
+export type PreviewShiftRequest = z.infer<typeof previewShiftSchema>;

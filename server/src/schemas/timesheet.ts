@@ -62,6 +62,18 @@ export const shiftRecordSchema = z
   })
   .meta({id: 'ShiftRecord'});
 
+export const shiftPreviewSchema = shiftRecordSchema
+  .pick({workedMin: true, breakMin: true, attentionReason: true})
+  .extend({
+    droppedBreakIds: z
+      .array(idSchema)
+      .describe('The requested breaks that clockOutAt removes.'),
+    shortenedBreakIds: z
+      .array(idSchema)
+      .describe('The requested breaks that clockOutAt ends early.'),
+  })
+  .meta({id: 'ShiftPreview'});
+
 const periodShape = {
   from: dateSchema,
   to: dateSchema,
@@ -119,6 +131,7 @@ export type ExportLanguage = z.infer<typeof exportLanguageSchema>;
 export type WorkTotals = z.infer<typeof workTotalsSchema>;
 export type AttentionReason = z.infer<typeof attentionReasonSchema>;
 export type ShiftRecord = z.infer<typeof shiftRecordSchema>;
+export type ShiftPreview = z.infer<typeof shiftPreviewSchema>;
 export type Timesheet = z.infer<typeof timesheetSchema>;
 export type TimesheetDay = z.infer<typeof timesheetDaySchema>;
 export type StaffTimesheet = z.infer<typeof staffTimesheetSchema>;

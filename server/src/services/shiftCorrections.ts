@@ -25,8 +25,8 @@ import {runShopTransaction} from './shopTransaction.js';
 import {getStaffMember} from './timesheets.js';
 
 /** Returns the times to store, or throws. `stored` is null for a new shift. */
-async function resolveTimes(
-  {db, now}: ShopScope,
+export async function resolveTimes(
+  {db, now}: Pick<ShopScope, 'db' | 'now'>,
   membershipId: string,
   requested: RequestedTimes,
   stored: ShiftRecord | null,

@@ -173,6 +173,10 @@ export function buildExpectations({
     ],
 
     'POST /shifts': [OWN_MANAGER_ONLY, {body: {membershipId, ...SHIFT_TIMES}}],
+    'POST /shifts/preview': [
+      OWN_MANAGER_ONLY,
+      {body: {membershipId, ...SHIFT_TIMES}},
+    ],
     'PUT /shifts/:id': [
       OWN_MANAGER_ONLY,
       {id: shiftId, body: {revision: 'stale', ...SHIFT_TIMES}},
