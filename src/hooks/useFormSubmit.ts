@@ -10,12 +10,19 @@ interface Options<Values extends FieldValues, Result> {
   onSuccess?(result: Result): unknown;
   /** The field under which each error code is shown. Other codes become `formError`. */
   fieldByErrorCode?: Partial<Record<ApiFailure['code'], Path<Values>>>;
+  /** Replaces the general message of an error code. */
+  messageByErrorCode?: Partial<Record<ApiFailure['code'], string>>;
 }
 
 /** Validates and sends a form, and shows the server's errors without losing any input. */
 export function useFormSubmit<Values extends FieldValues, Result>(
   form: UseFormReturn<Values>,
-  {send, onSuccess, fieldByErrorCode = {}}: Options<Values, Result>,
+  {
+    send,
+    onSuccess,
+    fieldByErrorCode = {},
+    messageByErrorCode = {},
+  }: Options<Values, Result>,
 ) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -31,8 +38,10 @@ export function useFormSubmit<Values extends FieldValues, Result>(
       form.setError(name, {message: t('common.field.invalid')});
     }
     if (invalidFields.length === 0) {
-      const name = fieldByErrorCode[getErrorCode(error)] ?? 'root';
-      form.setError(name, {message: getErrorMessage(error)});
+      const code = getErrorCode(error);
+      form.setError(fieldByErrorCode[code] ?? 'root', {
+        message: messageByErrorCode[code] ?? getErrorMessage(error),
+      });
     }
   }
 
