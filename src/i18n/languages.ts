@@ -11,6 +11,10 @@ function isLanguage(code: string | undefined): code is Language {
   return code !== undefined && code in LANGUAGE_NAMES;
 }
 
+export const LANGUAGE_OPTIONS = Object.keys(LANGUAGE_NAMES)
+  .filter(isLanguage)
+  .map(value => ({value, label: LANGUAGE_NAMES[value]}));
+
 export function findSupportedLanguage(languageTags: string[]): Language {
   return languageTags.map(tag => tag.split('-')[0]).find(isLanguage) ?? 'en';
 }

@@ -6,7 +6,12 @@ import {selectIsManager, selectSessionPhase} from '../redux/session/selectors';
 import {useAppSelector} from '../redux/store';
 import LoadingScreen from '../screens/auth/LoadingScreen';
 import {colors} from '../theme';
-import {signedOutRoutes} from './accountRoutes';
+import {
+  memberAccountRoutes,
+  noShopRoutes,
+  shopInactiveRoutes,
+  signedOutRoutes,
+} from './accountRoutes';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {managerRoutes, memberRoutes} from './shopRoutes';
 import ShopSession from './ShopSession';
@@ -29,11 +34,14 @@ const RootNavigator = () => {
         <Stack.Navigator
           screenOptions={{headerShown: false}}
           screenLayout={renderScreenBoundary}>
-          {phase !== 'signedOut' && phase !== 'inShop' && (
+          {phase === 'loading' && (
             <Stack.Screen name="Loading" component={LoadingScreen} />
           )}
           {phase === 'signedOut' && signedOutRoutes}
+          {phase === 'noShop' && noShopRoutes}
+          {phase === 'shopInactive' && shopInactiveRoutes}
           {phase === 'inShop' && memberRoutes}
+          {phase === 'inShop' && memberAccountRoutes}
           {phase === 'inShop' && isManager && managerRoutes}
         </Stack.Navigator>
         {phase === 'inShop' && <ShopSession />}

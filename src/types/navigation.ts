@@ -12,6 +12,10 @@ export type TabParamList = {
 type AccountParamList = {
   Loading: undefined;
   SignIn: undefined;
+  CreateAccount: {email: string};
+  ResetPassword: {email: string};
+  NoShop: undefined;
+  ShopInactive: undefined;
 };
 
 type BoardParamList = {

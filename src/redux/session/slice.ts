@@ -1,7 +1,7 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {type Account, api} from '../../api/generatedApi';
 
-export type SignOutReason = 'requested' | 'expired' | 'deactivated';
+export type SignOutReason = 'requested' | 'expired' | 'deactivated' | 'deleted';
 
 export interface SessionState {
   /** False until the token has been read from secure storage. */
@@ -10,6 +10,8 @@ export interface SessionState {
   account: Account | null;
   hasAccountLoadFailed: boolean;
   signOutReason: SignOutReason | null;
+  /** A deletion also closes the socket, and the 401 that follows can precede its own response. */
+  isDeletingAccount: boolean;
   /** False on the first launch after an install, when a Keychain token is a leftover. */
   hasLaunched: boolean;
 }
@@ -20,6 +22,7 @@ const initialState: SessionState = {
   account: null,
   hasAccountLoadFailed: false,
   signOutReason: null,
+  isDeletingAccount: false,
   hasLaunched: false,
 };
 
@@ -38,13 +41,17 @@ export const sessionSlice = createSlice({
       ...signedOutState,
       token,
     }),
-    sessionEnded: (_state, {payload}: PayloadAction<SignOutReason | null>) => ({
+    sessionEnded: (
+      state,
+      {payload}: PayloadAction<SignOutReason | null>,
+    ): SessionState => ({
       ...signedOutState,
-      signOutReason: payload,
+      signOutReason:
+        state.isDeletingAccount && payload === 'expired' ? 'deleted' : payload,
     }),
   },
   extraReducers: builder => {
-    const {getAccount, joinShop} = api.endpoints;
+    const {deleteAccount, getAccount, joinShop} = api.endpoints;
     builder
       .addMatcher(
         isAnyOf(getAccount.matchFulfilled, joinShop.matchFulfilled),
@@ -55,6 +62,12 @@ export const sessionSlice = createSlice({
       )
       .addMatcher(getAccount.matchRejected, state => {
         state.hasAccountLoadFailed = true;
+      })
+      .addMatcher(deleteAccount.matchPending, state => {
+        state.isDeletingAccount = true;
+      })
+      .addMatcher(deleteAccount.matchRejected, state => {
+        state.isDeletingAccount = false;
       });
   },
 });

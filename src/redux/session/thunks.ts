@@ -15,14 +15,14 @@ export function refreshAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the token and every stored trace of the account from this phone. */
+/** Removes the token, the notifications and every stored trace of the account from this phone. */
 export function endSession(
   reason: SignOutReason | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {tokenStorage}) => {
+  return async (dispatch, _getState, {tokenStorage, notifications}) => {
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
-    await tokenStorage.clearToken();
+    await Promise.all([tokenStorage.clearToken(), notifications.clearAll()]);
   };
 }
 

@@ -1,29 +1,23 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {type SignInRequest, useSignInMutation} from '../../api/generatedApi';
-import {limits} from '../../api/generatedLimits';
 import Logo from '../../components/Logo';
-import {
-  ActionButton,
-  AppText,
-  Card,
-  FormInput,
-  Notice,
-  ScreenLayout,
-} from '../../components/ui';
+import {ActionButton, AppText, Notice, ScreenLayout} from '../../components/ui';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {selectSignOutReason} from '../../redux/session/selectors';
 import {startSession} from '../../redux/session/thunks';
-import {useAppDispatch, useAppSelector} from '../../redux/store';
+import {useAppDispatch} from '../../redux/store';
 import {spacing} from '../../theme';
+import type {ScreenProps} from '../../types/navigation';
+import EmailInput from './components/EmailInput';
+import FormCard from './components/FormCard';
+import LanguageSwitch from './components/LanguageSwitch';
+import PasswordInput from './components/PasswordInput';
+import SignOutNotice from './components/SignOutNotice';
 
-const SignInScreen = () => {
+const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const signOutReason = useAppSelector(selectSignOutReason);
   const [signIn] = useSignInMutation();
   const form = useForm<SignInRequest>({
     defaultValues: {email: '', password: ''},
@@ -32,6 +26,10 @@ const SignInScreen = () => {
     send: signInRequest => signIn({signInRequest}).unwrap(),
     onSuccess: ({token}) => dispatch(startSession(token)),
   });
+
+  function navigateWithEmail(name: 'CreateAccount' | 'ResetPassword') {
+    navigation.navigate(name, {email: form.getValues('email')});
+  }
 
   return (
     <ScreenLayout>
@@ -44,38 +42,17 @@ const SignInScreen = () => {
           {t('account.signIn.tagline')}
         </AppText>
       </View>
-      {signOutReason === 'expired' && (
-        <Notice tone="warning" message={t('errors.UNAUTHENTICATED')} />
-      )}
-      {signOutReason === 'deactivated' && (
-        <Notice tone="warning" message={t('errors.MEMBERSHIP_INACTIVE')} />
-      )}
-      <Card style={styles.form}>
-        <FormInput
+      <SignOutNotice />
+      <FormCard>
+        <EmailInput
           control={form.control}
           name="email"
-          label={t('account.email')}
-          icon={Mail}
-          limits={{...limits.SignInRequest.email, minLength: 1}}
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormInput
+        <PasswordInput
           control={form.control}
           name="password"
           label={t('account.password')}
-          icon={Lock}
-          limits={limits.SignInRequest.password}
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
           onSubmitEditing={submit}
         />
         <Notice message={formError} />
@@ -84,7 +61,27 @@ const SignInScreen = () => {
           isLoading={isSubmitting}
           onPress={submit}
         />
-      </Card>
+        <ActionButton
+          variant="text"
+          size="small"
+          label={t('account.signIn.forgotPassword')}
+          onPress={() => navigateWithEmail('ResetPassword')}
+          style={styles.forgotPassword}
+        />
+      </FormCard>
+      <View style={styles.newHere}>
+        <AppText variant="lead">{t('account.signIn.newHere')}</AppText>
+        <ActionButton
+          variant="text"
+          size="small"
+          label={t('account.create.title')}
+          onPress={() => navigateWithEmail('CreateAccount')}
+          style={styles.createAccount}
+        />
+      </View>
+      <View style={styles.language}>
+        <LanguageSwitch />
+      </View>
     </ScreenLayout>
   );
 };
@@ -96,7 +93,16 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   name: {marginTop: spacing.lg},
-  form: {gap: spacing.lg, padding: spacing.xl},
+  forgotPassword: {marginVertical: -spacing.sm},
+  newHere: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -spacing.sm,
+  },
+  createAccount: {paddingHorizontal: spacing.xs},
+  language: {marginTop: 'auto'},
 });
 
 export default SignInScreen;
