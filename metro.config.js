@@ -4,6 +4,12 @@ const {getDefaultConfig} = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Build settings are inlined into cached modules, so each combination needs its own cache.
+config.cacheVersion = [
+  process.env.EXPO_PUBLIC_API_URL,
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
+].join();
+
 config.resolver.blockList = [
   ...config.resolver.blockList,
   /[\\/]server[\\/](node_modules|dist)[\\/]/,
