@@ -61,6 +61,9 @@ export function createFormatters(t: TFunction, timeZone: string) {
         ...DATE_STYLES[style],
       }).format(new Date(date)),
 
+    /** `75 min`, as salons state the length of a service. */
+    formatMinutes: (minutes: number) => t('common.minutes', {minutes}),
+
     /** `45 min` or `7 h 30 min`. */
     formatDuration: (totalMin: number) =>
       totalMin < 60

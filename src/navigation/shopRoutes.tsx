@@ -1,3 +1,4 @@
+import AssignScreen from '../screens/assign/AssignScreen';
 import {Stack} from './stack';
 import TabNavigator from './TabNavigator';
 
@@ -11,4 +12,8 @@ export const memberRoutes = (
   </Stack.Group>
 );
 
-export const managerRoutes = <></>;
+export const managerRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Assign" component={AssignScreen} />
+  </Stack.Group>
+);

@@ -3,14 +3,23 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {colors, spacing} from '../../theme';
 import Card from './Card';
 
+interface Props extends ViewProps {
+  /** A flat grey fill, for use on a white sheet. */
+  isMuted?: boolean;
+}
+
 /** A card with a divider between its children. */
-const ListCard = ({children, style, ...viewProps}: ViewProps) => (
-  <Card style={[styles.card, style]} {...viewProps}>
+const ListCard = ({isMuted, children, style, ...viewProps}: Props) => (
+  <Card
+    style={[styles.card, isMuted && styles.mutedCard, style]}
+    {...viewProps}>
     {Children.toArray(children)
       .filter(isValidElement)
       .map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && (
+            <View style={[styles.divider, isMuted && styles.mutedDivider]} />
+          )}
           {row}
         </Fragment>
       ))}
@@ -19,6 +28,8 @@ const ListCard = ({children, style, ...viewProps}: ViewProps) => (
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: spacing.xs},
+  mutedCard: {backgroundColor: colors.surfaceMuted, boxShadow: 'none'},
+  mutedDivider: {backgroundColor: colors.surface},
   divider: {height: 1, backgroundColor: colors.divider},
 });
 

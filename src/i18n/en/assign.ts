@@ -1,1 +1,28 @@
-export default {};
+export default {
+  title: 'Assign a turn',
+  service: 'Service',
+  chooseService: 'Choose a service.',
+  technician: 'Technician',
+  source: 'How the customer came',
+  notCounted: "This won't count as a turn.",
+  customer: 'Customer (optional)',
+  customerPlaceholder: 'Name or chair',
+  note: 'Note (optional)',
+  notePlaceholder: 'Shape, colour, anything to know',
+  doesNotDo: "Doesn't do {{service}}",
+  passedOver_one:
+    "{{names}} doesn't do {{service}}, and keeps the same position.",
+  passedOver_other: "{{names}} don't do {{service}}, and keep their positions.",
+  noLongerAvailable: '{{name}} is no longer available.',
+  nobodyFree: 'No one is free right now. Add the customer to the waiting list.',
+  submit: 'Assign to {{name}}',
+  addToWaitlist: 'Add to waiting list',
+  waitFor: 'Add to waiting list for {{name}}',
+  assigned: 'Assigned to {{name}}',
+  waitlisted: 'Added to the waiting list',
+  noServices: {
+    title: 'No services yet',
+    message: 'Add what your shop offers, then assign the first turn.',
+    action: 'Add services',
+  },
+};

@@ -1,23 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScreenHeader, ScreenLayout, Skeleton} from '../../components/ui';
+import type {ScrollView} from 'react-native';
+import type {Board} from '../../api/generatedApi';
+import {
+  ActionButton,
+  EmptyMessage,
+  ScreenHeader,
+  ScreenLayout,
+  useSheetState,
+} from '../../components/ui';
+import {useFormatters} from '../../hooks/useFormatters';
+import {selectBoard, selectOwnEntry} from '../../redux/board/selectors';
+import {refreshBoard} from '../../redux/board/thunks';
+import {selectIsManager, selectShop} from '../../redux/session/selectors';
+import {useAppDispatch, useAppSelector} from '../../redux/store';
+import {joinDetails} from '../../utils/text';
+import ActiveTurnsSection from '../shared/ActiveTurnsSection';
+import BoardView from '../shared/BoardView';
 import ConnectionBanner from '../shared/ConnectionBanner';
 import LiveChip from '../shared/LiveChip';
+import NextUpCard from '../shared/NextUpCard';
+import PositionBanner from './components/PositionBanner';
+import RotationSection from './components/RotationSection';
+import TechnicianSheet from './components/TechnicianSheet';
 
 const BoardScreen = () => {
   const {t} = useTranslation();
-  return (
-    <ScreenLayout
-      header={
-        <>
-          <ScreenHeader
-            title={t('common.tabs.Board')}
-            trailing={<LiveChip />}
+  const {formatDate} = useFormatters();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const shopName = useAppSelector(state => selectShop(state)?.name);
+  const date = useAppSelector(state => selectBoard(state)?.businessDate);
+  const isManager = useAppSelector(selectIsManager);
+  const isClockedIn = useAppSelector(state => !!selectOwnEntry(state));
+  const scrollRef = useRef<ScrollView>(null);
+  const technicianSheet = useSheetState<string>();
+
+  function renderBoard({rotation, activeTurns}: Board) {
+    if (rotation.length === 0) {
+      return (
+        <EmptyMessage
+          icon={Users}
+          title={t('board.empty.title')}
+          message={t('board.empty.message')}>
+          <ActionButton
+            icon={Clock}
+            label={t('board.goToClock')}
+            onPress={() => navigation.navigate('Tabs', {screen: 'Clock'})}
           />
-          <ConnectionBanner />
-        </>
-      }>
-      <Skeleton hasBanner />
-    </ScreenLayout>
+        </EmptyMessage>
+      );
+    }
+    return (
+      <>
+        {(isClockedIn || !isManager) && (
+          <PositionBanner
+            rotation={rotation}
+            onExplain={technicianSheet.open}
+          />
+        )}
+        {isManager && <NextUpCard rotation={rotation} />}
+        <RotationSection
+          rotation={rotation}
+          onSelect={technicianSheet.open}
+          onScrollTo={y => scrollRef.current?.scrollTo({y})}
+        />
+        <ActiveTurnsSection turns={activeTurns} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ScreenLayout
+        scrollRef={scrollRef}
+        onRefresh={() => dispatch(refreshBoard())}
+        header={
+          <>
+            <ScreenHeader
+              eyebrow={joinDetails(shopName, date && formatDate(date, 'short'))}
+              title={t('common.tabs.Board')}
+              trailing={<LiveChip />}
+            />
+            <ConnectionBanner />
+          </>
+        }>
+        <BoardView>{renderBoard}</BoardView>
+      </ScreenLayout>
+      <TechnicianSheet
+        membershipId={technicianSheet.item}
+        isVisible={technicianSheet.isVisible}
+        onClose={technicianSheet.close}
+      />
+    </>
   );
 };
 

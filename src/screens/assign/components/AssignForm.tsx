@@ -1,0 +1,163 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
+import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  type Board,
+  useAddWaitlistEntryMutation,
+  useAssignTurnMutation,
+} from '../../../api/generatedApi';
+import DiscardGuard from '../../../components/DiscardGuard';
+import {
+  ActionButton,
+  Notice,
+  ScreenLayout,
+  Section,
+  useShowToast,
+} from '../../../components/ui';
+import {useBoardLookups} from '../../../hooks/useBoardLookups';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useIdempotencyKey} from '../../../hooks/useIdempotencyKey';
+import {isAvailable} from '../../../utils/rotation';
+import CustomerFields, {type CustomerValues} from '../../shared/CustomerFields';
+import ServicePicker from '../../shared/ServicePicker';
+import {getTechnicianSelection} from '../technicianSelection';
+import TechnicianSection from './TechnicianSection';
+
+interface AssignValues extends CustomerValues {
+  serviceId: string;
+}
+
+interface Props {
+  board: Board;
+  header: ReactNode;
+  initialMembershipId?: string;
+}
+
+const AssignForm = ({
+  board: liveBoard,
+  header,
+  initialMembershipId = '',
+}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const {getShortName} = useBoardLookups();
+  const idempotencyKey = useIdempotencyKey();
+  const [assignTurn] = useAssignTurnMutation();
+  const [addWaitlistEntry] = useAddWaitlistEntryMutation();
+  const [chosenId, setChosenId] = useState(initialMembershipId);
+  // The assignment's own broadcast must not change the form that sent it.
+  const [submittedBoard, setSubmittedBoard] = useState<Board | null>(null);
+  const board = submittedBoard ?? liveBoard;
+
+  const form = useForm<AssignValues>({
+    defaultValues: {
+      serviceId: '',
+      source: 'walk_in',
+      customerLabel: '',
+      note: '',
+    },
+  });
+  const {field: serviceField, fieldState: serviceState} = useController({
+    control: form.control,
+    name: 'serviceId',
+    rules: {required: t('assign.chooseService')},
+  });
+  const source = useWatch({control: form.control, name: 'source'});
+  const serviceId = serviceField.value;
+  const selection = getTechnicianSelection(board, {
+    serviceId,
+    chosenId,
+    source,
+  });
+  const {selectedEntry} = selection;
+  const isAssignable =
+    selectedEntry !== undefined && isAvailable(selectedEntry);
+
+  /** Resolves to the confirmation text. A replayed request names the first turn's technician. */
+  async function sendRequest(values: AssignValues): Promise<string> {
+    if (isAssignable) {
+      const turn = await assignTurn({
+        'idempotency-key': idempotencyKey,
+        assignTurnRequest: {
+          ...values,
+          membershipId: selectedEntry.membershipId,
+        },
+      }).unwrap();
+      return t('assign.assigned', {name: getShortName(turn.membershipId)});
+    }
+    await addWaitlistEntry({
+      'idempotency-key': idempotencyKey,
+      addWaitlistEntryRequest: {
+        ...values,
+        requestedMembershipId: selectedEntry?.membershipId ?? null,
+      },
+    }).unwrap();
+    return t('assign.waitlisted');
+  }
+
+  const {submit, formError, discardGuardProps} = useFormSubmit(form, {
+    send(values) {
+      setSubmittedBoard(board);
+      return sendRequest(values).catch(error => {
+        setSubmittedBoard(null);
+        throw error;
+      });
+    },
+    onSuccess(text) {
+      showToast({kind: 'success', text});
+      navigation.goBack();
+    },
+  });
+
+  const name = selectedEntry && getShortName(selectedEntry.membershipId);
+  const waitlistLabel = name
+    ? t('assign.waitFor', {name})
+    : t('assign.addToWaitlist');
+  const {customerLabel, note} = form.formState.dirtyFields;
+
+  return (
+    <FormProvider {...form}>
+      <ScreenLayout
+        header={header}
+        footer={
+          <>
+            <Notice message={serviceState.error?.message ?? formError} />
+            {selection.isChoiceLost && !formError && (
+              <Notice
+                tone="warning"
+                message={t('assign.noLongerAvailable', {
+                  name: getShortName(chosenId),
+                })}
+              />
+            )}
+            <ActionButton
+              label={isAssignable ? t('assign.submit', {name}) : waitlistLabel}
+              onPress={submit}
+            />
+          </>
+        }>
+        <Section title={t('assign.service')}>
+          <ServicePicker
+            services={board.services}
+            selectedId={serviceId}
+            onSelect={serviceField.onChange}
+          />
+        </Section>
+        <TechnicianSection
+          selection={selection}
+          service={board.services.find(({id}) => id === serviceId)}
+          onSelect={setChosenId}
+        />
+        <CustomerFields />
+      </ScreenLayout>
+      <DiscardGuard
+        {...discardGuardProps}
+        isDirty={!!(customerLabel || note)}
+      />
+    </FormProvider>
+  );
+};
+
+export default AssignForm;

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, ModalSheet} from '../../../components/ui';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {selectBoard, selectTurnRecords} from '../../../redux/board/selectors';
+import {selectIsManager} from '../../../redux/session/selectors';
+import {useAppSelector} from '../../../redux/store';
+import {spacing} from '../../../theme';
+import {isAvailable} from '../../../utils/rotation';
+import {joinDetails} from '../../../utils/text';
+import RotationChip from '../../shared/RotationChip';
+import {useCarryOverLabel} from '../../shared/useCarryOverLabel';
+import MoveButtons from './MoveButtons';
+import PositionExplanation from './PositionExplanation';
+import TurnLedger from './TurnLedger';
+
+interface Props {
+  membershipId: string | undefined;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** One technician's position, the reasons for it, and the turns that make up her count. */
+const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
+  const {t} = useTranslation();
+  const {formatTime} = useFormatters();
+  const isManager = useAppSelector(selectIsManager);
+  const rotation = useAppSelector(selectBoard)?.rotation ?? [];
+  const record = useAppSelector(selectTurnRecords).find(
+    item => item.membershipId === membershipId,
+  );
+  const entry = rotation.find(item => item.membershipId === membershipId);
+  const carryOverLabel = useCarryOverLabel(entry);
+  const availableCount = rotation.filter(isAvailable).length;
+  const canMove =
+    isManager && entry && isAvailable(entry) && availableCount > 1;
+
+  return (
+    <ModalSheet
+      isVisible={isVisible && record !== undefined}
+      title={record?.displayName ?? ''}
+      onClose={onClose}
+      footer={
+        canMove && <MoveButtons entry={entry} availableCount={availableCount} />
+      }>
+      <View style={styles.summary}>
+        <RotationChip entry={entry} />
+        {entry && (
+          <AppText variant="secondary">
+            {joinDetails(
+              t('board.rotation.position', {position: entry.position}),
+              carryOverLabel ??
+                t('board.why.clockedIn', {time: formatTime(entry.clockInAt)}),
+            )}
+          </AppText>
+        )}
+      </View>
+      {entry && <PositionExplanation entry={entry} rotation={rotation} />}
+      {record && <TurnLedger record={record} />}
+    </ModalSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+});
+
+export default TechnicianSheet;

@@ -1,0 +1,80 @@
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {api, type Turn} from '../../api/generatedApi';
+import {
+  selectAlertedTurnId,
+  selectIsBoardFromServer,
+  selectOwnEntry,
+  selectOwnTurn,
+} from '../../redux/board/selectors';
+import {alertedTurnChanged} from '../../redux/board/slice';
+import {selectMembershipId} from '../../redux/session/selectors';
+import {useAppDispatch, useAppSelector} from '../../redux/store';
+import {useDependencies} from '../../utils/dependenciesContext';
+import {getTurnOutcome} from '../../utils/rotation';
+
+interface TurnAlert {
+  kind: 'assigned' | 'cancelled' | 'reassigned';
+  turn: Turn;
+}
+
+/**
+ * Raises an alert with a haptic when the user gets or loses a turn. It reads
+ * only the board, so a turn alerts once whether it came by socket, push or refetch.
+ */
+export function useTurnAlerts() {
+  const {haptics} = useDependencies();
+  const dispatch = useAppDispatch();
+  const ownId = useAppSelector(selectMembershipId);
+  const ownEntry = useAppSelector(selectOwnEntry);
+  const ownTurn = useAppSelector(selectOwnTurn);
+  const alertedTurnId = useAppSelector(selectAlertedTurnId);
+  const isFromServer = useAppSelector(selectIsBoardFromServer);
+  const [alert, setAlert] = useState<TurnAlert | null>(null);
+
+  function raiseAlert(nextAlert: TurnAlert) {
+    haptics.triggerAlert();
+    setAlert(nextAlert);
+  }
+
+  async function reportLostTurn(id: string) {
+    const {data: turn} = await dispatch(
+      api.endpoints.getTurn.initiate(
+        {id},
+        {forceRefetch: true, subscribe: false},
+      ),
+    );
+    const kind = turn && getTurnOutcome(turn, ownId);
+    if (turn && (kind === 'cancelled' || kind === 'reassigned')) {
+      haptics.triggerAlert();
+      // An alert for a turn that was assigned meanwhile takes precedence.
+      setAlert(current => current ?? {kind, turn});
+    }
+  }
+
+  const handleTurnChange = useEffectEvent(() => {
+    dispatch(alertedTurnChanged(ownTurn?.id ?? null));
+    if (ownTurn) {
+      raiseAlert({kind: 'assigned', turn: ownTurn});
+      return;
+    }
+    setAlert(null);
+    const isFinished = ownEntry?.finishedTurns.some(
+      ({id}) => id === alertedTurnId,
+    );
+    if (alertedTurnId && !isFinished) {
+      reportLostTurn(alertedTurnId);
+    }
+  });
+
+  const ownTurnId = ownTurn?.id ?? null;
+  useEffect(() => {
+    if (isFromServer && ownTurnId !== alertedTurnId) {
+      handleTurnChange();
+    }
+  }, [alertedTurnId, isFromServer, ownTurnId]);
+
+  const isActedOn =
+    alert?.kind === 'assigned' && alert.turn.status !== ownTurn?.status;
+  const dismissAlert = useCallback(() => setAlert(null), []);
+  return {alert: isActedOn ? null : alert, dismissAlert};
+}

@@ -1,0 +1,45 @@
+import type {PositionReason, RotationEntry, Turn} from '../api/generatedApi';
+
+export function isAvailable(entry: RotationEntry): boolean {
+  return entry.status === 'available';
+}
+
+export function isNext(entry: RotationEntry): boolean {
+  return isAvailable(entry) && entry.position === 1;
+}
+
+/** Reads the server's reason for which `first` precedes `second`. Both are available. */
+export function getReasonBetween(
+  first: RotationEntry,
+  second: RotationEntry,
+): PositionReason {
+  const group = second.ahead.find(({positions}) =>
+    positions.includes(first.position),
+  );
+  return group?.reason ?? 'tie_break';
+}
+
+/** Returns the busy or on-break entry that is expected to be free first. */
+export function findFreeFirst(rotation: RotationEntry[]) {
+  return rotation
+    .flatMap(({membershipId, expectedFreeAt}) =>
+      expectedFreeAt ? [{membershipId, expectedFreeAt}] : [],
+    )
+    .sort((a, b) => a.expectedFreeAt.localeCompare(b.expectedFreeAt))[0];
+}
+
+export type TurnOutcome = 'cancelled' | 'reassigned' | 'done';
+
+/** Returns why `membershipId` can no longer work on `turn`, or null while she can. */
+export function getTurnOutcome(
+  turn: Turn,
+  membershipId: string | undefined,
+): TurnOutcome | null {
+  if (turn.status === 'cancelled') {
+    return 'cancelled';
+  }
+  if (turn.membershipId !== membershipId) {
+    return 'reassigned';
+  }
+  return turn.status === 'done' ? 'done' : null;
+}
