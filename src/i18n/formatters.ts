@@ -12,6 +12,8 @@ const DATE_STYLES = {
   long: {weekday: 'long', month: 'long', day: 'numeric'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const TIME_STYLE = {hour: 'numeric', minute: '2-digit'} as const;
+
 const MAX_LISTED_NAMES = 3;
 
 /** Constructing an Intl.DateTimeFormat is slow on Hermes, and every row of a list needs one. */
@@ -43,16 +45,48 @@ export function formatSignedCredit(amount: number): string {
 
 export function createFormatters(t: TFunction, timeZone: string) {
   const locale = t('common.locale');
+
+  /** Formats the shop's wall-clock time, with the weekday unless `instant` is on `date`. */
+  function formatTimeOnDate(instant: string, date: string): string {
+    const formatDay = (value: string, zone: string) =>
+      getDateTimeFormat(locale, {timeZone: zone, ...DATE_STYLES.short}).format(
+        new Date(value),
+      );
+    const isOnDate = formatDay(instant, timeZone) === formatDay(date, 'UTC');
+    return getDateTimeFormat(locale, {
+      timeZone,
+      ...TIME_STYLE,
+      ...(!isOnDate && DATE_STYLES.weekday),
+    }).format(new Date(instant));
+  }
+
   return {
     locale,
+    formatTimeOnDate,
+
+    /** `8:20 – 9:07 AM`, or only the start if there is no end. Hermes has no `formatRange`. */
+    formatTimeRange(
+      startAt: string,
+      endAt: string | null | undefined,
+      date: string,
+    ): string {
+      const start = formatTimeOnDate(startAt, date);
+      if (!endAt) {
+        return start;
+      }
+      const end = formatTimeOnDate(endAt, date);
+      const startWithoutSuffix = start.replace(/\D+$/, '');
+      const isSuffixShared = end.endsWith(
+        start.slice(startWithoutSuffix.length),
+      );
+      return `${isSuffixShared ? startWithoutSuffix : start} – ${end}`;
+    },
 
     /** Formats an instant as the shop's wall-clock time. */
     formatTime: (instant: string | number) =>
-      getDateTimeFormat(locale, {
-        timeZone,
-        hour: 'numeric',
-        minute: '2-digit',
-      }).format(new Date(instant)),
+      getDateTimeFormat(locale, {timeZone, ...TIME_STYLE}).format(
+        new Date(instant),
+      ),
 
     /** Formats a `YYYY-MM-DD` date, which no time zone may shift. */
     formatDate: (date: string, style: keyof typeof DATE_STYLES) =>

@@ -3,6 +3,8 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import BoardScreen from '../screens/board/BoardScreen';
+import ClockScreen from '../screens/clock/ClockScreen';
+import TodayScreen from '../screens/today/TodayScreen';
 import type {TabParamList} from '../types/navigation';
 import {renderScreenBoundary} from './ScreenBoundary';
 import TabBar from './TabBar';
@@ -19,6 +21,8 @@ const TabNavigator = () => (
     screenLayout={renderScreenBoundary}
     screenOptions={{headerShown: false}}>
     <Tab.Screen name="Board" component={BoardScreen} />
+    <Tab.Screen name="Clock" component={ClockScreen} />
+    <Tab.Screen name="Today" component={TodayScreen} />
   </Tab.Navigator>
 );
 

@@ -2,6 +2,7 @@ export const colors = {
   primary: '#8E1F63',
   primaryTint: '#FBE6F1',
   primaryTintBorder: '#E9A5C9',
+  primaryHalo: 'rgba(142, 31, 99, 0.09)',
   text: '#221A24',
   textSecondary: '#665C68',
   placeholder: '#7C717E',

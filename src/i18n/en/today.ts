@@ -1,4 +1,41 @@
 export default {
   chooseDate: 'Choose a day',
   chooseTime: 'Choose a time',
+  day: 'Day',
+  worked: 'Worked',
+  breaks: 'Breaks',
+  turns: 'Turns',
+  stillClockedIn: 'Still clocked in',
+  byService: 'By service',
+  serviceTotal: '{{serviceName}} × {{turnCount}}',
+  noTurns: 'No turns on this day',
+  shiftsAndBreaks: 'Shifts and breaks',
+  thisWeek: 'This week',
+  weekTotal: 'Week total',
+  dateRange: '{{from}} – {{to}}',
+  attention: {
+    open_from_earlier_date:
+      'This shift is still open. If you forgot to clock out, a manager can correct it.',
+    longer_than_16_hours:
+      "This shift is longer than 16 hours. If that's wrong, a manager can correct it.",
+  },
+  empty: {
+    title: 'No shifts on this day',
+    currentDay: 'Clock in, and your hours and turns will show up here.',
+    earlierDay: 'If you did work, a manager can add the shift.',
+    openShift: 'Your open shift counts on the day it began, {{day}}.',
+    showDay: 'Show {{day}}',
+    openClock: 'Go to Clock',
+  },
+  correction: {
+    correctedBy: 'Corrected by {{name}}',
+    addedBy: 'Shift added by {{name}}',
+    reason: '“{{reason}}”',
+    change: '{{label}}: was {{before}}, now {{after}}',
+    clockIn: 'Clock-in',
+    clockOut: 'Clock-out',
+    break: 'Break',
+    worked: 'Worked',
+    none: 'None',
+  },
 };

@@ -1,0 +1,74 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetTodayQuery} from '../../api/generatedApi';
+import DatePickerModal from '../../components/DatePickerModal';
+import QueryView from '../../components/QueryView';
+import {
+  IconButton,
+  ScreenHeader,
+  ScreenLayout,
+  Skeleton,
+} from '../../components/ui';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import DayContent from './components/DayContent';
+import DayStrip from './components/DayStrip';
+import {useSelectedDay} from './useSelectedDay';
+
+const TodayScreen = () => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const day = useSelectedDay();
+  const query = useLiveQuery(useGetTodayQuery({date: day?.date}));
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isEarlierDay = day && day.date < day.lastDate;
+
+  return (
+    <ScreenLayout
+      header={
+        <>
+          <ScreenHeader
+            eyebrow={day && formatDate(day.date, 'long')}
+            title={
+              isEarlierDay
+                ? formatDate(day.date, 'monthDay')
+                : t('common.tabs.Today')
+            }
+            trailing={
+              <IconButton
+                icon={CalendarDays}
+                label={t('today.chooseDate')}
+                isDisabled={!day}
+                onPress={() => setIsPickerVisible(true)}
+              />
+            }
+          />
+          {day && (
+            <DayStrip
+              dates={day.dates}
+              selectedDate={day.date}
+              onSelect={day.select}
+            />
+          )}
+        </>
+      }
+      onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<Skeleton hasBanner />}>
+        {summary => <DayContent summary={summary} selectedDay={day} />}
+      </QueryView>
+      {day && (
+        <DatePickerModal
+          isVisible={isPickerVisible}
+          value={day.date}
+          minimumDate={day.firstDate}
+          maximumDate={day.lastDate}
+          onChange={day.select}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+};
+
+export default TodayScreen;
