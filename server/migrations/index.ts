@@ -5,6 +5,7 @@ import * as shifts from './0003_shifts.js';
 import * as turns from './0004_turns.js';
 import * as corrections from './0005_corrections.js';
 import * as nextPush from './0006_next_push.js';
+import * as staffIdempotency from './0007_staff_idempotency.js';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '0004_turns': turns,
   '0005_corrections': corrections,
   '0006_next_push': nextPush,
+  '0007_staff_idempotency': staffIdempotency,
 };

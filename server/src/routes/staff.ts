@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineRoute} from '../http/route.js';
-import {idParamsSchema} from '../schemas/common.js';
+import {idempotencyHeadersSchema, idParamsSchema} from '../schemas/common.js';
 import {
   addStaffSchema,
   issueInviteCodeSchema,
@@ -36,11 +36,13 @@ export const staffRoutes = [
       method: 'post',
       path: '/staff',
       access: 'manager',
+      headers: idempotencyHeadersSchema,
       body: addStaffSchema,
       response: membershipSchema,
       status: 201,
     },
-    ({context, caller, body}) => addStaff(context, caller, body),
+    ({context, caller, body, headers}) =>
+      addStaff(context, caller, body, headers['idempotency-key']),
   ),
   defineRoute(
     {

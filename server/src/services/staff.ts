@@ -56,14 +56,29 @@ async function assertCanAddStaff(
   }
 }
 
-/** An email that the shop already knows reuses its membership, which keeps the history but not the role. */
+/**
+ * An email that the shop already knows reuses its membership, which keeps the history but not the role.
+ * A repeated `idempotencyKey` returns the membership that the first request created.
+ */
 export function addStaff(
   context: Context,
   actor: MemberActor,
   {displayName, email}: AddStaffRequest,
+  idempotencyKey?: string,
 ): Promise<Membership> {
   return runShopTransaction(context, actor, async scope => {
     const {db, now, events} = scope;
+    const existingMembership =
+      idempotencyKey &&
+      (await db
+        .selectFrom('memberships')
+        .select(MEMBERSHIP_COLUMNS)
+        .where('shopId', '=', actor.shopId)
+        .where('idempotencyKey', '=', idempotencyKey)
+        .executeTakeFirst());
+    if (existingMembership) {
+      return existingMembership;
+    }
     await assertCanAddStaff(scope, email);
     const values = {
       displayName,
@@ -71,6 +86,7 @@ export function addStaff(
       status: email ? 'invited' : 'active',
       userId: null,
       removedAt: null,
+      idempotencyKey,
       ...(email ? generateInvite(now) : NO_INVITE),
     } as const;
     const membership = await db

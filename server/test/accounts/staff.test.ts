@@ -210,3 +210,19 @@ describe('the last manager', () => {
     expect(statuses).toEqual([200, 409]);
   });
 });
+
+test('a repeated Idempotency-Key adds a technician with no phone once', async ({
+  shop,
+}) => {
+  const addTechnician = () =>
+    shop.manager.client
+      .post('/staff')
+      .set('Idempotency-Key', 'form-1')
+      .send({displayName: 'Bich'})
+      .expect(201);
+
+  const [first, second] = await Promise.all([addTechnician(), addTechnician()]);
+
+  expect(second.body).toEqual(first.body);
+  expect((await shop.manager.client.get('/staff')).body).toHaveLength(2);
+});
