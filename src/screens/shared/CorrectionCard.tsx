@@ -1,26 +1,27 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {ShiftCorrection} from '../../../api/generatedApi';
-import {AppText, Card, IconTile} from '../../../components/ui';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {colors, sizes, spacing} from '../../../theme';
-import {getCorrectionChanges} from '../correctionChanges';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {ShiftCorrection} from '../../api/generatedApi';
+import {AppText, Card, IconTile} from '../../components/ui';
+import {useFormatters} from '../../hooks/useFormatters';
+import {colors, sizes, spacing} from '../../theme';
+import {getCorrectionChanges} from './correctionChanges';
 
 interface Props {
   correction: ShiftCorrection;
   date: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-const CorrectionCard = ({correction, date}: Props) => {
+const CorrectionCard = ({correction, date, style}: Props) => {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {correctedByName: name, reason} = correction;
   const isAddition = !correction.before;
 
   return (
-    <Card>
+    <Card style={style}>
       <View accessible style={styles.header}>
         <IconTile icon={PencilLine} tone="info" />
         <View style={styles.text}>
