@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import type {PushPayload} from '../../src/api/generatedApi';
 import type {
   NotificationService,
+  PushMessage,
   PushService,
 } from '../../src/types/notifications';
 import type {SimulatedPhone} from './simulatedPhone';
@@ -28,10 +29,14 @@ export function createPushService(phone: SimulatedPhone): PushService {
     },
     async deliver(message) {
       messageListeners.forEach(listener => listener(message.payload));
-      const {notificationPermission, notifications} = phone.state;
+      const {notificationPermission, notifications, scheduledNotifications} =
+        phone.state;
+      const hasOtherId = ({id}: PushMessage) => id !== message.id;
       if (notificationPermission === 'granted') {
-        const others = notifications.filter(({id}) => id !== message.id);
-        phone.update({notifications: [...others, message]});
+        phone.update({
+          notifications: [...notifications.filter(hasOtherId), message],
+          scheduledNotifications: scheduledNotifications.filter(hasOtherId),
+        });
       }
     },
   };
@@ -58,8 +63,11 @@ export function createNotificationService(
       phone.update({scheduledNotifications}),
     clearAll: async () =>
       phone.update({notifications: [], scheduledNotifications: []}),
-    startBackgroundConnection: async backgroundConnection =>
-      phone.update({backgroundConnection}),
+    async startBackgroundConnection(backgroundConnection) {
+      if (phone.state.platform === 'android') {
+        phone.update({backgroundConnection});
+      }
+    },
     stopBackgroundConnection: async () =>
       phone.update({backgroundConnection: null}),
   };

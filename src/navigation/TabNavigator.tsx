@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import BoardScreen from '../screens/board/BoardScreen';
 import ClockScreen from '../screens/clock/ClockScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import TodayScreen from '../screens/today/TodayScreen';
 import type {TabParamList} from '../types/navigation';
 import {renderScreenBoundary} from './ScreenBoundary';
@@ -23,6 +24,7 @@ const TabNavigator = () => (
     <Tab.Screen name="Board" component={BoardScreen} />
     <Tab.Screen name="Clock" component={ClockScreen} />
     <Tab.Screen name="Today" component={TodayScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );
 

@@ -16,6 +16,7 @@ import {
   migrateStoredSlice,
   STORAGE_VERSION,
 } from './migrations';
+import {notificationsSlice} from './notifications/slice';
 import {createResponseListeners} from './responseListeners';
 import {sessionSlice} from './session/slice';
 import {restoreSession} from './session/thunks';
@@ -47,6 +48,7 @@ function createRootReducer(storage: Storage) {
       {...config, key: 'connection', whitelist: ['clockOffsetMs']},
       connectionSlice.reducer,
     ),
+    notifications: notificationsSlice.reducer,
     settings: persistReducer(
       {...config, key: 'settings'},
       settingsSlice.reducer,

@@ -28,7 +28,7 @@ export function createServer({
   const server = new InMemoryServer();
   server.respond('GET /me', account);
   server.respond('GET /board', board);
-  server.respond('POST /devices', undefined, 204);
+  server.respond('POST /devices', '', 204);
   return server;
 }
 

@@ -1,0 +1,4 @@
+import type {RootState} from '../store';
+
+export const selectNotificationPermission = (state: RootState) =>
+  state.notifications.permission;
