@@ -6,6 +6,8 @@ const DATE_STYLES = {
   weekday: {weekday: 'short'},
   /** Jan 9 */
   monthDay: {month: 'short', day: 'numeric'},
+  /** Jan 9, 2027 */
+  withYear: {month: 'short', day: 'numeric', year: 'numeric'},
   /** Sat, Jan 9 */
   short: {weekday: 'short', month: 'short', day: 'numeric'},
   /** Saturday, January 9 */

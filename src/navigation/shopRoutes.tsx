@@ -1,4 +1,7 @@
 import AssignScreen from '../screens/assign/AssignScreen';
+import ShiftEditorScreen from '../screens/timesheets/ShiftEditorScreen';
+import StaffTimesheetScreen from '../screens/timesheets/StaffTimesheetScreen';
+import TimesheetsScreen from '../screens/timesheets/TimesheetsScreen';
 import {Stack} from './stack';
 import TabNavigator from './TabNavigator';
 
@@ -15,5 +18,8 @@ export const memberRoutes = (
 export const managerRoutes = (
   <Stack.Group>
     <Stack.Screen name="Assign" component={AssignScreen} />
+    <Stack.Screen name="Timesheets" component={TimesheetsScreen} />
+    <Stack.Screen name="StaffTimesheet" component={StaffTimesheetScreen} />
+    <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
   </Stack.Group>
 );

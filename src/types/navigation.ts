@@ -41,7 +41,16 @@ type SettingsParamList = {
 
 type TimesheetParamList = {
   Timesheets: undefined;
-  ShiftEditor: {shiftId: string};
+  StaffTimesheet: {
+    membershipId: string;
+    displayName: string;
+    from: string;
+    to: string;
+  };
+  /** Without `shiftId`, it adds a missed shift that starts on `date`. */
+  ShiftEditor:
+    | {shiftId: string}
+    | {membershipId: string; displayName: string; date: string};
 };
 
 export type RootParamList = AccountParamList &

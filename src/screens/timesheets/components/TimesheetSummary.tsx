@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import type {ShiftRecord, Timesheet} from '../../../api/generatedApi';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  Section,
+} from '../../../components/ui';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../utils/text';
+import {sumDays} from '../barChart';
+import StaffRow from './StaffRow';
+import TotalsCard from './TotalsCard';
+
+interface Props {
+  timesheet: Timesheet;
+}
+
+const TimesheetSummary = ({timesheet}: Props) => {
+  const {from, to, attentionShifts, staff} = timesheet;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDate, formatTime} = useFormatters();
+
+  const formatClockIn = ({date, clockInAt}: ShiftRecord) =>
+    `${formatDate(date, 'short')}, ${formatTime(clockInAt)}`;
+  const listFlaggedDates = (membershipId: string) =>
+    attentionShifts
+      .filter(shift => shift.membershipId === membershipId)
+      .map(shift => shift.date);
+
+  return (
+    <>
+      {attentionShifts.length > 0 && (
+        <Section
+          title={t('timesheets.attention.title')}
+          detail={String(attentionShifts.length)}>
+          <ListCard>
+            {attentionShifts.map(shift => (
+              <ListRow
+                key={shift.id}
+                leading={<IconTile icon={TriangleAlert} tone="warning" />}
+                title={shift.displayName}
+                detail={joinDetails(
+                  shift.attentionReason &&
+                    t(`timesheets.attention.${shift.attentionReason}`),
+                  formatClockIn(shift),
+                )}
+                onPress={() =>
+                  navigation.navigate('ShiftEditor', {shiftId: shift.id})
+                }
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <TotalsCard totals={timesheet} days={sumDays(staff)} />
+      {timesheet.workedMin === 0 && (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          message={t('timesheets.empty.shopMessage')}
+        />
+      )}
+      <Section
+        title={t('timesheets.staff.title')}
+        detail={String(staff.length)}>
+        <ListCard>
+          {staff.map(row => (
+            <StaffRow
+              key={row.membershipId}
+              row={row}
+              flaggedDates={listFlaggedDates(row.membershipId)}
+              onPress={() =>
+                navigation.navigate('StaffTimesheet', {
+                  membershipId: row.membershipId,
+                  displayName: row.displayName,
+                  from,
+                  to,
+                })
+              }
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+};
+
+export default TimesheetSummary;
