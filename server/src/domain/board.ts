@@ -50,6 +50,7 @@ function buildRotation(
       shopId: shop.id,
       status: getStatus(member),
       position: index + 1,
+      shiftId: member.openShift.id,
       clockInAt,
       clockInDate:
         clockInAt < day.startAt

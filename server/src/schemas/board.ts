@@ -59,6 +59,7 @@ export const rotationEntrySchema = z
       .enum(['available', 'busy', 'on_break'])
       .meta({id: 'RotationStatus'}),
     position: z.int(),
+    shiftId: idSchema,
     clockInAt: instantSchema,
     clockInDate: dateSchema,
     availableSince: instantSchema.describe(
