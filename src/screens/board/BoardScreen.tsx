@@ -25,7 +25,7 @@ import LiveChip from '../shared/LiveChip';
 import NextUpCard from '../shared/NextUpCard';
 import PositionBanner from './components/PositionBanner';
 import RotationSection from './components/RotationSection';
-import TechnicianSheet from './components/TechnicianSheet';
+import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
 
 const BoardScreen = () => {
   const {t} = useTranslation();

@@ -23,7 +23,7 @@ import {getTurnOutcome} from '../../utils/rotation';
 import {joinDetails} from '../../utils/text';
 import CancelTurnModal from './components/CancelTurnModal';
 import TurnButton from './components/TurnButton';
-import TurnDetails from './components/TurnDetails';
+import TurnDetails from '../shared/TurnDetails';
 import {useOpenTurn} from './useOpenTurn';
 
 const OUTCOME_ICONS = {

@@ -8,7 +8,7 @@ import {joinDetails} from '../../../utils/text';
 import {getMinutesSince} from '../../../utils/time';
 import BannerContent from '../../shared/BannerContent';
 import LiveText from '../../shared/LiveText';
-import {usePositionTexts} from '../usePositionTexts';
+import {usePositionTexts} from '../../shared/usePositionTexts';
 
 interface Props {
   entry: RotationEntry;

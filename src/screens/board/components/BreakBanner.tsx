@@ -10,7 +10,7 @@ import {colors} from '../../../theme';
 import {formatStopwatch} from '../../../utils/time';
 import BannerContent from '../../shared/BannerContent';
 import LiveText from '../../shared/LiveText';
-import {useIsSettled} from '../useIsSettled';
+import {useIsSettled} from '../../shared/useIsSettled';
 
 interface Props {
   entry: RotationEntry;

@@ -9,7 +9,7 @@ import {
 import {ActionButton} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useRunAction} from '../../../hooks/useRunAction';
-import {useIsSettled} from '../useIsSettled';
+import {useIsSettled} from '../../shared/useIsSettled';
 
 interface Props {
   turn: Turn;

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Turn} from '../../../api/generatedApi';
-import {AppText} from '../../../components/ui';
-import {useBoardLookups} from '../../../hooks/useBoardLookups';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {colors, getServiceColor, radii, spacing} from '../../../theme';
-import {joinDetails} from '../../../utils/text';
+import type {Turn} from '../../api/generatedApi';
+import {AppText} from '../../components/ui';
+import {useBoardLookups} from '../../hooks/useBoardLookups';
+import {useFormatters} from '../../hooks/useFormatters';
+import {colors, getServiceColor, radii, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 
 interface Props {
   turn: Pick<
