@@ -32,6 +32,7 @@ export const sizes = {
   /** Below this window width, rows drop their decoration to keep their text. */
   narrowWidth: 360,
   tabletWidth: 768,
+  asideWidth: 380,
 } as const;
 
 export const shadows = {

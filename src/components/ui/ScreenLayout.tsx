@@ -21,6 +21,8 @@ interface Props {
   onRefresh?: () => PromiseLike<unknown>;
   /** Uses the whole width of a tablet. */
   isWide?: boolean;
+  /** A column at the right of a tablet that scrolls independently. */
+  aside?: ReactNode;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ const ScreenLayout = ({
   footer,
   onRefresh,
   isWide = false,
+  aside,
   scrollRef,
   children,
 }: Props) => {
@@ -41,7 +44,7 @@ const ScreenLayout = ({
   const columnStyle = [styles.column, !isWide && styles.phoneColumn];
 
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, styles.columns]}>
       <PageBackground />
       <KeyboardAvoidingView
         behavior="padding"
@@ -82,12 +85,31 @@ const ScreenLayout = ({
           </View>
         )}
       </KeyboardAvoidingView>
+      {aside && (
+        <View
+          style={[
+            styles.aside,
+            {marginTop: insets.top, marginRight: insets.right},
+          ]}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[
+              styles.asideContent,
+              {paddingBottom: spacing.lg + bottomInset},
+            ]}>
+            {aside}
+          </ScrollView>
+        </View>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   page: {flex: 1},
+  columns: {flexDirection: 'row'},
+  aside: {width: sizes.asideWidth, marginLeft: -spacing.md},
+  asideContent: {gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm},
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
   phoneColumn: {maxWidth: sizes.maxContentWidth},
   header: {gap: spacing.sm, paddingVertical: spacing.sm},

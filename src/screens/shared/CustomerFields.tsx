@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,8 +17,13 @@ export interface CustomerValues {
 
 const SOURCES = ['walk_in', 'customer_request', 'appointment'] as const;
 
+interface Props {
+  /** Fields that depend on the source, shown directly below it. */
+  children?: ReactNode;
+}
+
 /** The customer's part of a form. It reads `CustomerValues` from the enclosing `FormProvider`. */
-const CustomerFields = () => {
+const CustomerFields = ({children}: Props) => {
   const {t} = useTranslation();
   const shop = useAppSelector(selectShop);
   const {control} = useFormContext<CustomerValues>();
@@ -44,6 +50,7 @@ const CustomerFields = () => {
           <AppText variant="secondary">{t('assign.notCounted')}</AppText>
         )}
       </View>
+      {children}
       <FormInput
         control={control}
         name="customerLabel"
