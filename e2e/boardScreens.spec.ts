@@ -153,8 +153,7 @@ test('screens: 30 technicians and the longest names', async ({
     serviceId: service.id,
     customerLabel: 'Alexandria Montgomery-Williams',
   });
-  await getButton(page, 'Dismiss').click();
-  await getButton(page, 'Finish').scrollIntoViewIfNeeded();
-  await page.mouse.wheel(0, -500);
+  await expect(getButton(page, 'Finish')).toBeEnabled();
+  await getButton(page, /Finish now/).scrollIntoViewIfNeeded();
   await inspectScreen(page, 'board-long-names');
 });
