@@ -87,7 +87,7 @@ test('Today shows several shifts and moves to the new day at midnight', async ({
   await mai.client.post(`/turns/${turn.id}/finish`).expect(200);
   await clockOut(mai);
   await expect(page.getByTestId('work-totals')).toContainText('Turns2');
-  await expect(page.getByText(/^11:10\sPM – Sun 12:2\d\sAM$/)).toBeVisible();
+  await expect(page.getByText(/^11:10\sPM\s–\sSun\s12:2\d\sAM$/)).toBeVisible();
   await page.setViewportSize({width: 390, height: 1700});
   await inspectScreen(page, 'today-several-shifts');
 });

@@ -81,7 +81,10 @@ export function createFormatters(t: TFunction, timeZone: string) {
       const isSuffixShared = end.endsWith(
         start.slice(startWithoutSuffix.length),
       );
-      return `${isSuffixShared ? startWithoutSuffix : start} – ${end}`;
+      // No-break spaces let the range wrap only after its dash.
+      return [`${isSuffixShared ? startWithoutSuffix : start} –`, end]
+        .map(part => part.replace(/\s/g, '\u00A0'))
+        .join(' ');
     },
 
     /** Formats an instant as the shop's wall-clock time. */

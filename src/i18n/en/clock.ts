@@ -44,7 +44,7 @@ export default {
   outOfZone: {
     title: "You're about {{distance}} from the shop",
     message:
-      'Clock-in works within {{radiusM}} m of {{shop}}. Try again when you arrive.',
+      'Clock-in works within {{radiusM}} m of {{shop}}. Try again when you arrive.',
     shop: 'Shop',
     you: 'You',
   },
@@ -81,6 +81,7 @@ export default {
     clockedIn: 'Clocked in',
     clockedOut: 'Clocked out',
     distance: '{{meters}} m from the shop',
+    atShop: 'At the shop',
     byManager: 'By a manager',
     break: 'Break',
     automatic: 'Automatic',
@@ -112,4 +113,5 @@ export default {
       'You have a customer. You can take a break as soon as this turn is finished.',
     openTurn: 'Open my turn',
   },
+  breakLength: '{{duration}} break',
 };

@@ -1,6 +1,8 @@
 export default {
   chooseDate: 'Choose a day',
   chooseTime: 'Choose a time',
+  yesterday: 'Yesterday',
+  daysAgo: '{{days}} days ago',
   day: 'Day',
   worked: 'Worked',
   breaks: 'Breaks',

@@ -47,7 +47,7 @@ export default {
   outOfZone: {
     title: 'Estás a unos {{distance}} del salón',
     message:
-      'Puedes marcar entrada a {{radiusM}} m o menos de {{shop}}. Inténtalo al llegar.',
+      'Puedes marcar entrada a {{radiusM}} m o menos de {{shop}}. Inténtalo al llegar.',
     shop: 'Salón',
     you: 'Tú',
   },
@@ -84,6 +84,7 @@ export default {
     clockedIn: 'Entrada',
     clockedOut: 'Salida',
     distance: 'A {{meters}} m del salón',
+    atShop: 'En el salón',
     byManager: 'Marcada por gerencia',
     break: 'Descanso',
     automatic: 'Automático',
@@ -115,4 +116,5 @@ export default {
       'Tienes un cliente. Podrás descansar en cuanto termines este turno.',
     openTurn: 'Abrir mi turno',
   },
+  breakLength: 'Dura {{duration}}',
 } satisfies typeof en;

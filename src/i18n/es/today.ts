@@ -3,6 +3,8 @@ import type en from '../en/today';
 export default {
   chooseDate: 'Elige un día',
   chooseTime: 'Elige una hora',
+  yesterday: 'Ayer',
+  daysAgo: 'Hace {{days}} días',
   day: 'Día',
   worked: 'Trabajado',
   breaks: 'Descansos',

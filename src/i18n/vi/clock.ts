@@ -46,7 +46,7 @@ export default {
   outOfZone: {
     title: 'Bạn đang cách tiệm khoảng {{distance}}',
     message:
-      'Chỉ vào ca được trong phạm vi {{radiusM}} m quanh {{shop}}. Hãy thử lại khi bạn đến nơi.',
+      'Chỉ vào ca được trong phạm vi {{radiusM}} m quanh {{shop}}. Hãy thử lại khi bạn đến nơi.',
     shop: 'Tiệm',
     you: 'Bạn',
   },
@@ -83,6 +83,7 @@ export default {
     clockedIn: 'Vào ca',
     clockedOut: 'Ra ca',
     distance: 'Cách tiệm {{meters}} m',
+    atShop: 'Tại tiệm',
     byManager: 'Do quản lý chấm',
     break: 'Giờ nghỉ',
     automatic: 'Tự động',
@@ -112,4 +113,5 @@ export default {
     startBreak: 'Bạn đang có khách. Xong tua này là bạn có thể nghỉ.',
     openTurn: 'Mở tua của tôi',
   },
+  breakLength: 'Nghỉ {{duration}}',
 } satisfies typeof en;

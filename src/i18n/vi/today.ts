@@ -3,6 +3,8 @@ import type en from '../en/today';
 export default {
   chooseDate: 'Chọn ngày',
   chooseTime: 'Chọn giờ',
+  yesterday: 'Hôm qua',
+  daysAgo: '{{days}} ngày trước',
   day: 'Ngày',
   worked: 'Đã làm',
   breaks: 'Giờ nghỉ',

@@ -5,6 +5,9 @@ import {colors, getServiceColor, tones} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {getMinutesSince} from '../../utils/time';
 
+/** A smaller distance is within the error of a fix. */
+const MIN_SHOWN_DISTANCE_M = 10;
+
 export interface ShiftEvent {
   key: string;
   color: string;
@@ -65,8 +68,11 @@ function describeClockIn(t: TFunction, shift: ShiftRecord): string {
   if (shift.openedBy !== shift.membershipId) {
     return t('clock.events.byManager');
   }
-  return shift.distanceM === null
-    ? ''
+  if (shift.distanceM === null) {
+    return '';
+  }
+  return shift.distanceM < MIN_SHOWN_DISTANCE_M
+    ? t('clock.events.atShop')
     : t('clock.events.distance', {meters: Math.round(shift.distanceM)});
 }
 

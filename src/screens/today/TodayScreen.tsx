@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,13 +17,19 @@ import DayContent from './components/DayContent';
 import DayStrip from './components/DayStrip';
 import {useSelectedDay} from './useSelectedDay';
 
+function formatTitle(t: TFunction, daysAgo = 0): string {
+  if (daysAgo > 1) {
+    return t('today.daysAgo', {days: daysAgo});
+  }
+  return t(daysAgo === 1 ? 'today.yesterday' : 'common.tabs.Today');
+}
+
 const TodayScreen = () => {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const day = useSelectedDay();
   const query = useLiveQuery(useGetTodayQuery({date: day?.date}));
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const isEarlierDay = day && day.date < day.lastDate;
 
   return (
     <ScreenLayout
@@ -30,11 +37,7 @@ const TodayScreen = () => {
         <>
           <ScreenHeader
             eyebrow={day && formatDate(day.date, 'long')}
-            title={
-              isEarlierDay
-                ? formatDate(day.date, 'monthDay')
-                : t('common.tabs.Today')
-            }
+            title={formatTitle(t, day?.daysAgo)}
             trailing={
               <IconButton
                 icon={CalendarDays}

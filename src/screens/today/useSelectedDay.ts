@@ -7,6 +7,7 @@ const DAY_COUNT = 14;
 
 export interface SelectedDay {
   date: string;
+  daysAgo: number;
   /** The selectable dates, from `firstDate` to `lastDate`. */
   dates: string[];
   firstDate: string;
@@ -29,8 +30,10 @@ export function useSelectedDay(): SelectedDay | undefined {
   const dates = Array.from({length: DAY_COUNT}, (_, index) =>
     addDays(firstDate, index),
   );
+  const selectedDate = dates.find(date => date === earlierDate) ?? lastDate;
   return {
-    date: dates.find(date => date === earlierDate) ?? lastDate,
+    date: selectedDate,
+    daysAgo: dates.filter(date => date > selectedDate).length,
     dates,
     firstDate,
     lastDate,

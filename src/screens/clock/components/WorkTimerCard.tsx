@@ -70,7 +70,9 @@ const WorkTimerCard = ({entry, businessDate, openShift, isLoading}: Props) => {
       progressCaption={t(`clock.autoBreak.${autoBreak.phase}`, {
         duration: formatDuration(autoBreak.remainingMin),
       })}
-      progressDetail={formatDuration(shop.breakLengthMin)}
+      progressDetail={t('clock.breakLength', {
+        duration: formatDuration(shop.breakLengthMin),
+      })}
     />
   );
 };

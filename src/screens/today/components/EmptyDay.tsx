@@ -36,7 +36,7 @@ const EmptyDay = ({selectedDay}: Props) => {
       </EmptyMessage>
     );
   }
-  if (selectedDay && selectedDay.date < selectedDay.lastDate) {
+  if (selectedDay?.daysAgo) {
     return (
       <EmptyMessage {...commonProps} message={t('today.empty.earlierDay')} />
     );
