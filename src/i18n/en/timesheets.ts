@@ -46,7 +46,7 @@ export default {
   preview: {
     worked: '{{duration}} worked',
     workedSoFar: '{{duration}} so far',
-    before: 'Was {{duration}} worked',
+    before: 'Total was {{duration}}',
     loading: 'Adding up the hours…',
     incomplete: 'Set each time to see the hours.',
     invalid: 'Fix the time marked in red to see the hours.',
@@ -88,7 +88,7 @@ export default {
         '{{count}} automatic breaks after the clock-out will be removed.',
     },
     reason: 'Reason',
-    reasonPlaceholder: 'Such as: forgot to clock out',
+    reasonPlaceholder: 'For example: forgot to clock out',
     reasonHint: '{{name}} will see this change and your reason.',
     saveCorrection: 'Save correction',
     saveAddition: 'Add shift',

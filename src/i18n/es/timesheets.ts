@@ -49,7 +49,7 @@ export default {
   preview: {
     worked: '{{duration}} de trabajo',
     workedSoFar: '{{duration}} hasta ahora',
-    before: 'Antes: {{duration}} de trabajo',
+    before: 'Total anterior {{duration}}',
     loading: 'Sumando las horas…',
     incomplete: 'Elige cada hora para ver el total.',
     invalid: 'Corrige la hora marcada en rojo para ver el total.',

@@ -35,9 +35,9 @@ export default {
       'Không có giờ làm trong những ngày này. Bấm vào tên thợ để thêm ca bị thiếu.',
   },
   export: {
-    action: 'Xuất file CSV',
+    action: 'Xuất tệp CSV',
     fileName: 'bang-cong_{{from}}_{{to}}.csv',
-    failed: 'Không chia sẻ được file. Hãy thử lại.',
+    failed: 'Không chia sẻ được tệp. Hãy thử lại.',
   },
   shift: {
     since: 'Từ {{time}}',

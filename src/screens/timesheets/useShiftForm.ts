@@ -142,6 +142,7 @@ export function useShiftForm({
       : undefined;
   }
 
+  const previewStatus = getPreviewStatus();
   return {
     ...submission,
     control: form.control,
@@ -149,11 +150,12 @@ export function useShiftForm({
     hasEdits: fieldState.isDirty,
     draft,
     formError: getFormError(),
-    previewStatus: getPreviewStatus(),
+    previewStatus,
     /** Undefined until the preview of the current edits arrives. */
     preview: previewQuery.currentData,
-    /** Stays defined while the next preview loads. */
-    lastPreview: previewQuery.data,
+    /** The last valid preview, so the list of breaks is stable during an edit. */
+    lastPreview:
+      previewStatus === 'unavailable' ? undefined : previewQuery.data,
 
     setEdits(edits: ShiftEdits) {
       saveResult.reset();

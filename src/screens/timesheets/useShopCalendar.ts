@@ -5,7 +5,7 @@ import {useAppSelector} from '../../redux/store';
 import type {DateRange} from './dateRange';
 import {getWallTime} from './wallTime';
 
-/** Returns the shop's zone and current date, and a formatter for ranges of dates. */
+/** Returns the shop's zone and date, and formatters that name the year unless it is the current one. */
 export function useShopCalendar() {
   const {formatDate} = useFormatters();
   const timeZone =
@@ -13,15 +13,18 @@ export function useShopCalendar() {
   const getDate = (instant: string | number) =>
     getWallTime(instant, timeZone).date;
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
+  const getToday = () => getDate(Date.now() + clockOffsetMs);
+  const isThisYear = (date: string) =>
+    date.slice(0, 4) === getToday().slice(0, 4);
+  const formatDay = (date: string) =>
+    formatDate(date, isThisYear(date) ? 'short' : 'withYear');
 
-  return {
-    timeZone,
-    getToday: () => getDate(Date.now() + clockOffsetMs),
-    getDate,
+  function formatRange({from, to}: DateRange): string {
+    const style = isThisYear(from) ? 'monthDay' : 'withYear';
+    return from === to
+      ? formatDay(from)
+      : `${formatDate(from, style)} – ${formatDate(to, style)}`;
+  }
 
-    formatRange: ({from, to}: DateRange) =>
-      from === to
-        ? formatDate(from, 'short')
-        : `${formatDate(from, 'monthDay')} – ${formatDate(to, 'monthDay')}`,
-  };
+  return {timeZone, getDate, getToday, formatDay, formatRange};
 }

@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import DatePickerModal from '../../../components/DatePickerModal';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {MIN_DATE} from '../dateRange';
 import {useShopCalendar} from '../useShopCalendar';
 import PickerButton from './PickerButton';
@@ -15,17 +14,15 @@ interface Props {
 
 /** Picks a date up to the shop's current one. */
 const DateButton = ({label, date, error, onChange}: Props) => {
-  const {formatDate} = useFormatters();
-  const today = useShopCalendar().getToday();
+  const {formatDay, getToday} = useShopCalendar();
   const [isPicking, setIsPicking] = useState(false);
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
 
   return (
     <>
       <PickerButton
         icon={Calendar}
         label={label}
-        text={formatDate(date, isThisYear ? 'short' : 'withYear')}
+        text={formatDay(date)}
         error={error}
         onPress={() => setIsPicking(true)}
       />
@@ -34,7 +31,7 @@ const DateButton = ({label, date, error, onChange}: Props) => {
         title={label}
         value={date}
         minimumDate={MIN_DATE}
-        maximumDate={today}
+        maximumDate={getToday()}
         onChange={onChange}
         onClose={() => setIsPicking(false)}
       />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
-import type {ShiftRecord, Timesheet} from '../../../api/generatedApi';
+import type {Timesheet} from '../../../api/generatedApi';
 import {
   IconTile,
   ListCard,
@@ -10,9 +10,9 @@ import {
   Notice,
   Section,
 } from '../../../components/ui';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../utils/text';
 import {sumDays} from '../barChart';
+import {useShopCalendar} from '../useShopCalendar';
 import StaffRow from './StaffRow';
 import TotalsCard from './TotalsCard';
 
@@ -24,10 +24,12 @@ const TimesheetSummary = ({timesheet}: Props) => {
   const {from, to, attentionShifts, staff} = timesheet;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDate, formatTime} = useFormatters();
+  const {formatDay} = useShopCalendar();
 
-  const formatClockIn = ({date, clockInAt}: ShiftRecord) =>
-    `${formatDate(date, 'short')}, ${formatTime(clockInAt)}`;
+  const sortedRows = [
+    ...staff.filter(row => row.workedMin > 0),
+    ...staff.filter(row => row.workedMin === 0),
+  ];
   const listFlaggedDates = (membershipId: string) =>
     attentionShifts
       .filter(shift => shift.membershipId === membershipId)
@@ -48,7 +50,7 @@ const TimesheetSummary = ({timesheet}: Props) => {
                 detail={joinDetails(
                   shift.attentionReason &&
                     t(`timesheets.attention.${shift.attentionReason}`),
-                  formatClockIn(shift),
+                  formatDay(shift.date),
                 )}
                 onPress={() =>
                   navigation.navigate('ShiftEditor', {shiftId: shift.id})
@@ -70,7 +72,7 @@ const TimesheetSummary = ({timesheet}: Props) => {
         title={t('timesheets.staff.title')}
         detail={String(staff.length)}>
         <ListCard>
-          {staff.map(row => (
+          {sortedRows.map(row => (
             <StaffRow
               key={row.membershipId}
               row={row}
