@@ -1,19 +1,31 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {selectOwnEntry, selectOwnTurn} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import {useDependencies} from '../../utils/dependenciesContext';
 
-/** Starting a turn or clocking out makes every earlier notification obsolete. */
+/** Clocking out or starting a turn makes every earlier notification obsolete. */
 export function useNotificationCleanup(): void {
   const {notifications} = useDependencies();
-  const areObsolete = useAppSelector(
-    state =>
-      !selectOwnEntry(state) || selectOwnTurn(state)?.status === 'in_progress',
-  );
+  const isClockedIn = useAppSelector(state => !!selectOwnEntry(state));
+  const turn = useAppSelector(selectOwnTurn);
+  const previousTurnRef = useRef(turn);
 
   useEffect(() => {
-    if (areObsolete) {
+    if (!isClockedIn) {
       notifications.clearAll();
     }
-  }, [areObsolete, notifications]);
+  }, [isClockedIn, notifications]);
+
+  // A turn that is reassigned to her can already be in progress, and keeps its notification.
+  useEffect(() => {
+    const previousTurn = previousTurnRef.current;
+    previousTurnRef.current = turn;
+    if (
+      previousTurn?.status === 'assigned' &&
+      turn?.status === 'in_progress' &&
+      turn.id === previousTurn.id
+    ) {
+      notifications.clearAll();
+    }
+  }, [notifications, turn]);
 }

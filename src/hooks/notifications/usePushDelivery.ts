@@ -42,10 +42,7 @@ export function usePushDelivery(): (payload: PushPayload) => void {
   }
 
   const deliverOwnTurn = useEffectEvent(() => {
-    if (
-      ownTurn?.status === 'assigned' &&
-      AppState.currentState === 'background'
-    ) {
+    if (ownTurn && AppState.currentState === 'background') {
       deliverPush({
         type: 'turn.assigned',
         turnId: ownTurn.id,
