@@ -1,0 +1,28 @@
+import {buildBoard, buildEntry} from '../support/builders';
+
+export const ASSIGNED_PAYLOAD = {
+  type: 'turn.assigned',
+  turnId: 'turn',
+  serviceName: 'Gel Manicure',
+  customerLabel: 'Jessica',
+};
+
+export const CANCELLED_PAYLOAD = {...ASSIGNED_PAYLOAD, type: 'turn.cancelled'};
+
+export function buildPush(payload) {
+  return {type: 'push', payload};
+}
+
+/** A board on which the signed-in technician is clocked in. */
+export function buildShiftBoard(entryValues = {}, version = 1) {
+  return buildBoard({version, rotation: [buildEntry(entryValues)]});
+}
+
+/** Returns a set that receives every notification raised from now on, including those replaced later. */
+export function recordNotifications(phone) {
+  const messages = new Set();
+  phone.subscribe(() =>
+    phone.state.notifications.forEach(message => messages.add(message)),
+  );
+  return messages;
+}
