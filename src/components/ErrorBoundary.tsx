@@ -4,6 +4,7 @@ import {LoadError, ScreenLayout} from './ui';
 interface Props {
   /** A change of this value renders `children` again, since new data may not fail. */
   resetKey?: unknown;
+  onError?: () => void;
   children: ReactNode;
 }
 
@@ -17,6 +18,10 @@ class ErrorBoundary extends Component<Props, State> {
 
   static getDerivedStateFromError(): State {
     return {hasError: true};
+  }
+
+  componentDidCatch() {
+    this.props.onError?.();
   }
 
   componentDidUpdate({resetKey}: Props, previousState: State) {

@@ -12,7 +12,7 @@ import {
   shopInactiveRoutes,
   signedOutRoutes,
 } from './accountRoutes';
-import {renderScreenBoundary} from './ScreenBoundary';
+import ScreenBoundary, {renderScreenBoundary} from './ScreenBoundary';
 import {managerRoutes, memberRoutes} from './shopRoutes';
 import ShopSession from './ShopSession';
 import {Stack} from './stack';
@@ -30,23 +30,25 @@ const RootNavigator = () => {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <NavigationContainer theme={NAVIGATION_THEME}>
-        <Stack.Navigator
-          screenOptions={{headerShown: false}}
-          screenLayout={renderScreenBoundary}>
-          {phase === 'loading' && (
-            <Stack.Screen name="Loading" component={LoadingScreen} />
-          )}
-          {phase === 'signedOut' && signedOutRoutes}
-          {phase === 'noShop' && noShopRoutes}
-          {phase === 'shopInactive' && shopInactiveRoutes}
-          {phase === 'inShop' && memberRoutes}
-          {phase === 'inShop' && memberAccountRoutes}
-          {phase === 'inShop' && isManager && managerRoutes}
-        </Stack.Navigator>
-        {phase === 'inShop' && <ShopSession />}
-        <Toast />
-      </NavigationContainer>
+      <ScreenBoundary>
+        <NavigationContainer theme={NAVIGATION_THEME}>
+          <Stack.Navigator
+            screenOptions={{headerShown: false}}
+            screenLayout={renderScreenBoundary}>
+            {phase === 'loading' && (
+              <Stack.Screen name="Loading" component={LoadingScreen} />
+            )}
+            {phase === 'signedOut' && signedOutRoutes}
+            {phase === 'noShop' && noShopRoutes}
+            {phase === 'shopInactive' && shopInactiveRoutes}
+            {phase === 'inShop' && memberRoutes}
+            {phase === 'inShop' && memberAccountRoutes}
+            {phase === 'inShop' && isManager && managerRoutes}
+          </Stack.Navigator>
+          {phase === 'inShop' && <ShopSession />}
+          <Toast />
+        </NavigationContainer>
+      </ScreenBoundary>
     </I18nextProvider>
   );
 };

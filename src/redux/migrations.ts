@@ -13,19 +13,5 @@ export const migrateStoredSlice = createMigrate({
 export async function migrateStoredBoard(
   state: PersistedState,
 ): Promise<PersistedState> {
-  return state?._persist?.version === STORAGE_VERSION && hasBoardShape(state)
-    ? state
-    : undefined;
-}
-
-function hasBoardShape(state: object): boolean {
-  const {snapshot} = state as {snapshot?: Record<string, unknown> | null};
-  return ['rotation', 'offDuty', 'activeTurns', 'services', 'waitlist'].every(
-    key => {
-      const items = snapshot?.[key];
-      return (
-        Array.isArray(items) && items.every(item => item instanceof Object)
-      );
-    },
-  );
+  return state?._persist?.version === STORAGE_VERSION ? state : undefined;
 }

@@ -27,12 +27,13 @@ export function selectOwnEntry(state: RootState) {
   );
 }
 
-export function selectOwnTurn(state: RootState) {
-  const ownId = selectMembershipId(state);
-  return selectBoard(state)?.activeTurns.find(
-    turn => turn.membershipId === ownId,
+export const selectActiveTurn = (state: RootState, membershipId?: string) =>
+  selectBoard(state)?.activeTurns.find(
+    turn => turn.membershipId === membershipId,
   );
-}
+
+export const selectOwnTurn = (state: RootState) =>
+  selectActiveTurn(state, selectMembershipId(state));
 
 export const selectServicesById = createSelector(
   (state: RootState) => selectBoard(state)?.services,

@@ -51,6 +51,12 @@ export const boardSlice = createSlice({
     boardLoadFailed(state, {payload: errorCode}: PayloadAction<string>) {
       state.loadErrorCode = errorCode;
     },
+    /** A stored snapshot that cannot be rendered is corrupt; the next response replaces it. */
+    renderFailed(state) {
+      if (!state.isFromServer) {
+        state.snapshot = null;
+      }
+    },
     alertedTurnChanged(state, {payload}: PayloadAction<string | null>) {
       state.alertedTurnId = payload;
     },
@@ -69,6 +75,7 @@ export const boardSlice = createSlice({
 export const {
   boardReceived,
   boardLoadFailed,
+  renderFailed,
   alertedTurnChanged,
   myTurnOpened,
   myTurnClosed,
