@@ -14,7 +14,7 @@ if (!executablePath) {
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: {timeout: 15_000},

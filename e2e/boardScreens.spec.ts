@@ -89,7 +89,7 @@ test("screens: the manager's Board and Assign", async ({demo, openPhone}) => {
 
   demo.server.clock.advanceMinutes(3);
   await page.reload();
-  await expect(page.getByText('Not started')).toBeVisible();
+  await expect(getRotationRow(page, 'Mai')).toContainText('Not started');
   await page.getByTestId('active-turn').last().scrollIntoViewIfNeeded();
   await inspectScreen(page, 'board-active-turns');
 

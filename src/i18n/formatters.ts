@@ -93,6 +93,14 @@ export function createFormatters(t: TFunction, timeZone: string) {
         new Date(instant),
       ),
 
+    /** `Jan 9, 2:41 PM`, in the shop's time zone. */
+    formatDateTime: (instant: string) =>
+      getDateTimeFormat(locale, {
+        timeZone,
+        ...DATE_STYLES.monthDay,
+        ...TIME_STYLE,
+      }).format(new Date(instant)),
+
     /** Formats a `YYYY-MM-DD` date, which no time zone may shift. */
     formatDate: (date: string, style: keyof typeof DATE_STYLES) =>
       getDateTimeFormat(locale, {

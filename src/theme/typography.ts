@@ -34,3 +34,5 @@ export type TextVariant = keyof typeof typography;
 
 /** Inputs have no line height: it misplaces the caret on iOS. */
 export const inputTypography = {fontFamily: BOLD, fontSize: 16} as const;
+
+export const placeholderTypography = {fontFamily: REGULAR} as const;

@@ -1,4 +1,7 @@
 import type {PositionReason, RotationEntry, Turn} from '../api/generatedApi';
+import {getMinutesSince} from './time';
+
+const START_OVERDUE_MIN = 2;
 
 export function isAvailable(entry: RotationEntry): boolean {
   return entry.status === 'available';
@@ -28,7 +31,14 @@ export function findFreeFirst(rotation: RotationEntry[]) {
     .sort((a, b) => a.expectedFreeAt.localeCompare(b.expectedFreeAt))[0];
 }
 
-export type TurnOutcome = 'cancelled' | 'reassigned' | 'done';
+export function isStartOverdue(turn: Turn, nowMs: number): boolean {
+  return (
+    !turn.startedAt &&
+    getMinutesSince(turn.assignedAt, nowMs) >= START_OVERDUE_MIN
+  );
+}
+
+type TurnOutcome = 'cancelled' | 'reassigned' | 'done';
 
 /** Returns why `membershipId` can no longer work on `turn`, or null while she can. */
 export function getTurnOutcome(

@@ -4,7 +4,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import {type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
-import {colors, inputTypography, radii, sizes, spacing} from '../../theme';
+import {
+  colors,
+  inputTypography,
+  placeholderTypography,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import {useAnnouncement} from './useAnnouncement';
@@ -75,6 +82,7 @@ const LabeledInput = ({
           }}
           style={[
             styles.input,
+            !inputProps.value && placeholderTypography,
             inputProps.multiline && styles.multiline,
             style,
           ]}

@@ -23,7 +23,7 @@ const TopLayer = ({children}: {children: ReactNode}) => {
       pointerEvents="box-none"
       style={[
         styles.layer,
-        {top: insets.top + spacing.sm, transform: [{translateY}]},
+        {top: insets.top + spacing.xxs, transform: [{translateY}]},
       ]}>
       {children}
     </Animated.View>
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
 });
 

@@ -29,6 +29,7 @@ export {default as SwitchRow} from './SwitchRow';
 export {default as TopLayer} from './TopLayer';
 export {default as Touchable} from './Touchable';
 export {useTransitionMs} from './MotionProvider';
+export {useIsOverlayPresented} from './OverlayProvider';
 export {useShowToast} from './ToastProvider';
 export {useAnnouncement} from './useAnnouncement';
 export {usePendingPress} from './usePendingPress';

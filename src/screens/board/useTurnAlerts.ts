@@ -1,12 +1,13 @@
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {api, type Turn} from '../../api/generatedApi';
+import {useIsOverlayPresented} from '../../components/ui';
 import {
   selectAlertedTurnId,
   selectIsBoardFromServer,
   selectOwnEntry,
   selectOwnTurn,
 } from '../../redux/board/selectors';
-import {alertedTurnChanged} from '../../redux/board/slice';
+import {alertedTurnChanged, myTurnOpened} from '../../redux/board/slice';
 import {selectMembershipId} from '../../redux/session/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import {useDependencies} from '../../utils/dependenciesContext';
@@ -29,11 +30,16 @@ export function useTurnAlerts() {
   const ownTurn = useAppSelector(selectOwnTurn);
   const alertedTurnId = useAppSelector(selectAlertedTurnId);
   const isFromServer = useAppSelector(selectIsBoardFromServer);
+  const isOverlayPresented = useIsOverlayPresented();
   const [alert, setAlert] = useState<TurnAlert | null>(null);
 
-  function raiseAlert(nextAlert: TurnAlert) {
+  function reportNewTurn(turn: Turn) {
     haptics.triggerAlert();
-    setAlert(nextAlert);
+    setAlert({kind: 'assigned', turn});
+    // A sheet would cover the banner.
+    if (isOverlayPresented) {
+      dispatch(myTurnOpened(turn.id));
+    }
   }
 
   async function reportLostTurn(id: string) {
@@ -54,7 +60,7 @@ export function useTurnAlerts() {
   const handleTurnChange = useEffectEvent(() => {
     dispatch(alertedTurnChanged(ownTurn?.id ?? null));
     if (ownTurn) {
-      raiseAlert({kind: 'assigned', turn: ownTurn});
+      reportNewTurn(ownTurn);
       return;
     }
     setAlert(null);

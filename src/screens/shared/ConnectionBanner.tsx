@@ -9,10 +9,15 @@ import {
 } from '../../redux/connection/selectors';
 import {useAppSelector} from '../../redux/store';
 import {radii, sizes, spacing, tones} from '../../theme';
+import {getMinutesSince} from '../../utils/time';
+import LiveText from './LiveText';
+
+/** An older update could be mistaken for one of today, so it is shown with its date. */
+const MAX_UNDATED_AGE_MIN = 6 * 60;
 
 const ReconnectingStrip = () => {
   const {t} = useTranslation();
-  const {formatTime} = useFormatters();
+  const {formatDateTime, formatTime} = useFormatters();
   const lastUpdateAt = useAppSelector(selectLastUpdateAt);
   useAnnouncement(t('common.connection.reconnecting'));
 
@@ -23,9 +28,18 @@ const ReconnectingStrip = () => {
         {t('common.connection.reconnecting')}
       </AppText>
       {lastUpdateAt && (
-        <AppText variant="secondary" color={tones.warning.text}>
-          {t('common.connection.lastUpdate', {time: formatTime(lastUpdateAt)})}
-        </AppText>
+        <LiveText
+          variant="secondary"
+          color={tones.warning.text}
+          getText={nowMs => {
+            const isOld =
+              getMinutesSince(lastUpdateAt, nowMs) > MAX_UNDATED_AGE_MIN;
+            const format = isOld ? formatDateTime : formatTime;
+            return t('common.connection.lastUpdate', {
+              time: format(lastUpdateAt),
+            });
+          }}
+        />
       )}
     </View>
   );

@@ -3,7 +3,9 @@ import type {RotationEntry} from '../../api/generatedApi';
 import {StatusChip} from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useServerNow} from '../../hooks/useServerNow';
-import {isNext} from '../../utils/rotation';
+import {selectActiveTurn} from '../../redux/board/selectors';
+import {useAppSelector} from '../../redux/store';
+import {isNext, isStartOverdue} from '../../utils/rotation';
 import {getMinutesUntil} from '../../utils/time';
 
 const BreakChip = ({endAt}: {endAt: string}) => {
@@ -11,6 +13,18 @@ const BreakChip = ({endAt}: {endAt: string}) => {
   const {formatDuration} = useFormatters();
   const duration = formatDuration(getMinutesUntil(endAt, useServerNow()));
   return <StatusChip tone="info" label={t('board.breakLeft', {duration})} />;
+};
+
+/** Repeats the flag of an unstarted turn, whose card can be far below the rotation. */
+const BusyChip = ({membershipId}: {membershipId: string}) => {
+  const {t} = useTranslation();
+  const nowMs = useServerNow();
+  const turn = useAppSelector(state => selectActiveTurn(state, membershipId));
+  return turn && isStartOverdue(turn, nowMs) ? (
+    <StatusChip tone="error" label={t('board.turn.notStarted')} />
+  ) : (
+    <StatusChip tone="warning" label={t('common.status.busy')} />
+  );
 };
 
 interface Props {
@@ -26,14 +40,13 @@ const RotationChip = ({entry}: Props) => {
   if (entry.openBreak) {
     return <BreakChip endAt={entry.openBreak.scheduledEndAt} />;
   }
-  if (isNext(entry)) {
-    return <StatusChip tone="solid" label={t('common.status.next')} />;
+  if (entry.status === 'busy') {
+    return <BusyChip membershipId={entry.membershipId} />;
   }
-  return (
-    <StatusChip
-      tone={entry.status === 'busy' ? 'warning' : 'success'}
-      label={t(`common.status.${entry.status}`)}
-    />
+  return isNext(entry) ? (
+    <StatusChip tone="solid" label={t('common.status.next')} />
+  ) : (
+    <StatusChip tone="success" label={t('common.status.available')} />
   );
 };
 

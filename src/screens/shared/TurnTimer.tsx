@@ -5,9 +5,8 @@ import {AppText, StatusChip} from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useServerNow} from '../../hooks/useServerNow';
 import {colors, spacing} from '../../theme';
+import {isStartOverdue} from '../../utils/rotation';
 import {getMinutesSince} from '../../utils/time';
-
-const NOT_STARTED_FLAG_MIN = 2;
 
 interface Props {
   turn: Turn;
@@ -18,13 +17,11 @@ interface Props {
 const TurnTimer = ({turn, durationMin}: Props) => {
   const {t} = useTranslation();
   const {formatDuration, formatMinutes} = useFormatters();
-  const elapsedMin = getMinutesSince(
-    turn.startedAt ?? turn.assignedAt,
-    useServerNow(),
-  );
+  const nowMs = useServerNow();
+  const elapsedMin = getMinutesSince(turn.startedAt ?? turn.assignedAt, nowMs);
 
   if (!turn.startedAt) {
-    const isFlagged = elapsedMin >= NOT_STARTED_FLAG_MIN;
+    const isFlagged = isStartOverdue(turn, nowMs);
     return (
       <View style={styles.timer}>
         <StatusChip

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {getErrorCode} from '../../../api/errors';
 import {
   type Board,
   useAddWaitlistEntryMutation,
@@ -101,7 +102,10 @@ const AssignForm = ({
     send(values) {
       setSubmittedBoard(board);
       return sendRequest(values).catch(error => {
-        setSubmittedBoard(null);
+        // A request that timed out may have succeeded, so the next tap must be its replay.
+        if (getErrorCode(error) !== 'NO_CONNECTION') {
+          setSubmittedBoard(null);
+        }
         throw error;
       });
     },

@@ -5,6 +5,8 @@ import {getServiceColor, radii, spacing} from '../../../theme';
 
 const MARK_HEIGHT = 8;
 const FULL_TURN_WIDTH = 15;
+/** Marks shrink to this fraction of their width before they wrap. */
+const MIN_WIDTH_FRACTION = 0.7;
 
 interface Props {
   turns: FinishedTurn[];
@@ -23,7 +25,15 @@ const TurnMarks = ({turns}: Props) => {
           <View
             key={id}
             testID="turn-mark"
-            style={[styles.mark, {width, borderColor: color}, fill]}
+            style={[
+              styles.mark,
+              {
+                maxWidth: width,
+                flexBasis: width * MIN_WIDTH_FRACTION,
+                borderColor: color,
+              },
+              fill,
+            ]}
           />
         );
       })}
@@ -39,7 +49,12 @@ const styles = StyleSheet.create({
     gap: spacing.xxs + 1,
     paddingLeft: spacing.xxs,
   },
-  mark: {height: MARK_HEIGHT, borderWidth: 1.5, borderRadius: radii.round},
+  mark: {
+    flexGrow: 1,
+    height: MARK_HEIGHT,
+    borderWidth: 1.5,
+    borderRadius: radii.round,
+  },
 });
 
 export default TurnMarks;
