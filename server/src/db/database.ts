@@ -2,6 +2,7 @@ import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {DB} from './generatedTypes.js';
+import {addStatementNames} from './preparedQuery.js';
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<DB>;
@@ -33,7 +34,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: addStatementNames(pool)}),
     plugins: [new CamelCasePlugin()],
   });
 }

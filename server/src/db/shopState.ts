@@ -1,20 +1,33 @@
-import {expressionBuilder} from 'kysely';
+import {expressionBuilder, sql} from 'kysely';
 import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Member, ShopState} from '../domain/shopState.js';
 import {type BusinessDay, getBusinessDay} from '../domain/time.js';
+import {createNotFoundError} from '../errors.js';
 import type {Database} from './database.js';
 import type {DB} from './generatedTypes.js';
+import {prepareQuery} from './preparedQuery.js';
 import {TURN_COLUMNS} from './turns.js';
 
 const builder = expressionBuilder<DB>();
 
-function selectMembers(shopId: string, dayStartAt: Date) {
+type Period = Pick<BusinessDay, 'startAt' | 'endAt'>;
+
+/**
+ * The subqueries hide the bounds from the planner. It then assumes a narrow
+ * range for any day and keeps one plan; planning costs as much as executing.
+ */
+function isInPeriod(column: string, {startAt, endAt}: Period) {
+  return sql<boolean>`${sql.ref(column)} >= (select ${startAt}::timestamptz)
+    and ${sql.ref(column)} < (select ${endAt}::timestamptz)`;
+}
+
+function selectMembers(shopId: string, day: Period) {
   return builder
     .selectFrom('memberships')
     .select(['id', 'displayName', 'status', 'excludedServiceIds'])
     .where('shopId', '=', shopId)
     .where(eb =>
-      eb.or([eb('removedAt', 'is', null), eb('removedAt', '>=', dayStartAt)]),
+      eb.or([eb('removedAt', 'is', null), eb('removedAt', '>=', day.startAt)]),
     )
     .orderBy('displayName');
 }
@@ -29,10 +42,11 @@ function selectOpenShifts(shopId: string) {
       jsonObjectFrom(
         eb
           .selectFrom('breaks')
-          .selectAll()
+          .select(['breaks.id', 'shiftId', 'kind'])
+          .select(['startAt', 'scheduledEndAt', 'endAt'])
           .whereRef('shiftId', '=', 'shifts.id')
           .orderBy('endAt', order => order.desc().nullsFirst())
-          .limit(1),
+          .limit(sql.lit(1)),
       ).as('lastBreak'),
     ])
     .where('shopId', '=', shopId)
@@ -47,24 +61,24 @@ function selectActiveTurns(shopId: string) {
     .where('endedAt', 'is', null);
 }
 
-function selectFinishedTurns(shopId: string, dayStartAt: Date) {
+function selectFinishedTurns(shopId: string, day: Period) {
   return builder
     .selectFrom('turns')
     .select(['id', 'membershipId', 'serviceId', 'customerLabel', 'source'])
     .select(['credit', 'startedAt', 'endedAt'])
     .where('shopId', '=', shopId)
-    .where('endedAt', '>=', dayStartAt)
-    .where('status', '=', 'done')
+    .where(isInPeriod('endedAt', day))
+    .where('status', '=', sql.lit('done'))
     .orderBy('endedAt')
     .$narrowType<{startedAt: Date; endedAt: Date}>();
 }
 
-function selectAdjustments(shopId: string, dayStartAt: Date) {
+function selectAdjustments(shopId: string, day: Period) {
   return builder
     .selectFrom('creditAdjustments')
     .select(['id', 'membershipId', 'kind', 'amount', 'reason', 'createdAt'])
     .where('shopId', '=', shopId)
-    .where('createdAt', '>=', dayStartAt)
+    .where(isInPeriod('createdAt', day))
     .orderBy('createdAt');
 }
 
@@ -77,38 +91,46 @@ function selectServices(shopId: string) {
     .orderBy('sequenceNumber');
 }
 
-function selectWaitlist(shopId: string, dayStartAt: Date) {
+function selectWaitlist(shopId: string, day: Period) {
   return builder
     .selectFrom('waitlistEntries')
     .select(['id', 'serviceId', 'requestedMembershipId', 'customerLabel'])
     .select(['note', 'source', 'createdAt'])
     .where('shopId', '=', shopId)
-    .where('createdAt', '>=', dayStartAt)
+    .where(isInPeriod('createdAt', day))
     .where('closedAt', 'is', null)
     .orderBy('sequenceNumber');
 }
 
 /** One statement reads one snapshot, so `boardVersion` always matches the rows. */
-function selectStateRow(db: Database, shopId: string, dayStartAt: Date) {
+function selectStateRow(
+  db: Database,
+  shopId: string,
+  startAt: Date,
+  endAt: Date,
+) {
+  const day = {startAt, endAt};
   return db
     .selectFrom('shops')
-    .selectAll()
+    .select(['id', 'lat', 'lng', 'radiusM', 'timeZone', 'breakAfterMin'])
+    .select(['breakLengthMin', 'maxConcurrentAutoBreaks', 'lateArrivalPolicy'])
+    .select(['requestCountsAsTurn', 'appointmentCountsAsTurn'])
+    .select(['boardVersion', 'manualOrder', 'manualOrderSetAt'])
     .select([
-      jsonArrayFrom(selectMembers(shopId, dayStartAt)).as('members'),
+      jsonArrayFrom(selectMembers(shopId, day)).as('members'),
       jsonArrayFrom(selectOpenShifts(shopId)).as('openShifts'),
       jsonArrayFrom(selectActiveTurns(shopId)).as('activeTurns'),
-      jsonArrayFrom(selectFinishedTurns(shopId, dayStartAt)).as(
-        'finishedTurns',
-      ),
-      jsonArrayFrom(selectAdjustments(shopId, dayStartAt)).as('adjustments'),
+      jsonArrayFrom(selectFinishedTurns(shopId, day)).as('finishedTurns'),
+      jsonArrayFrom(selectAdjustments(shopId, day)).as('adjustments'),
       jsonArrayFrom(selectServices(shopId)).as('services'),
-      jsonArrayFrom(selectWaitlist(shopId, dayStartAt)).as('waitlist'),
+      jsonArrayFrom(selectWaitlist(shopId, day)).as('waitlist'),
     ])
-    .where('id', '=', shopId)
-    .executeTakeFirstOrThrow();
+    .where('id', '=', shopId);
 }
 
-type StateRow = Awaited<ReturnType<typeof selectStateRow>>;
+const loadStateRow = prepareQuery('shop_state', selectStateRow);
+
+type StateRow = NonNullable<Awaited<ReturnType<typeof loadStateRow>>>;
 
 function parseOpenShift({id, clockInAt, lastBreak}: StateRow['openShifts'][0]) {
   const openBreak = lastBreak && !lastBreak.endAt ? lastBreak : null;
@@ -167,7 +189,10 @@ export async function loadShopState(
   shopId: string,
   day: BusinessDay,
 ): Promise<ShopState> {
-  const row = await selectStateRow(db, shopId, day.startAt);
+  const row = await loadStateRow(db, shopId, day.startAt, day.endAt);
+  if (!row) {
+    throw createNotFoundError('Shop', shopId);
+  }
   const isManualOrderCurrent =
     row.manualOrderSetAt !== null && row.manualOrderSetAt >= day.startAt;
   return {

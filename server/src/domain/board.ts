@@ -46,7 +46,6 @@ function buildRotation(
     // The available members come first, so they have the same index in both arrays.
     const availableKey = availableKeys[index];
     return {
-      ...buildTurnRecord(member),
       shopId: shop.id,
       status: getStatus(member),
       position: index + 1,
@@ -72,6 +71,8 @@ function buildRotation(
         ? null
         : getReturnPosition(member, availableKeys, manualOrder, now),
       expectedFreeAt: getExpectedFreeAt(member, getDurationMin, now),
+      // V8 is far slower when properties follow a spread.
+      ...buildTurnRecord(member),
     };
   });
 }

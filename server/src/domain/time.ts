@@ -72,11 +72,20 @@ export interface BusinessDay {
   endAt: Date;
 }
 
+/** Nearly every request asks for the current day, and luxon's zone conversions are slow. */
+const lastDayByTimeZone = new Map<string, BusinessDay>();
+
 export function getBusinessDay(instant: Date, timeZone: string): BusinessDay {
+  const lastDay = lastDayByTimeZone.get(timeZone);
+  if (lastDay && lastDay.startAt <= instant && instant < lastDay.endAt) {
+    return lastDay;
+  }
   const date = getBusinessDate(instant, timeZone);
-  return {
+  const day = {
     date,
     startAt: getDayStart(date, timeZone),
     endAt: getDayStart(addDays(date, 1), timeZone),
   };
+  lastDayByTimeZone.set(timeZone, day);
+  return day;
 }

@@ -1,5 +1,5 @@
 import type {Request, Response} from 'express';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Context} from '../context.js';
 import {
   authenticate,
@@ -79,6 +79,7 @@ export function defineRoute<const Contract extends RouteContract>(
   handle: Handler<Contract>,
 ): Route {
   const {access, params, query, headers, body} = contract;
+  const responseSchema = contract.response && z.compile(contract.response);
   return {
     ...contract,
     async serve(context, request, response) {
@@ -92,14 +93,14 @@ export function defineRoute<const Contract extends RouteContract>(
         clientAddress: request.ip ?? '',
       };
       const result = await handle(input as HandlerInput<Contract>);
-      if (!contract.response) {
+      if (!responseSchema) {
         response.status(204).end();
         return;
       }
       response
         .status(contract.status ?? 200)
         .type(contract.contentType ?? 'application/json')
-        .send(contract.response.parse(result));
+        .send(responseSchema.parse(result));
     },
   };
 }

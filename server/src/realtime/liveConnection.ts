@@ -3,7 +3,9 @@ import type {LiveMessage} from '../schemas/live.js';
 import type {MemberCaller} from '../services/sessions.js';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
-const MAX_UNANSWERED_PINGS = 3;
+/** Counted in heartbeats since the last pong. */
+const PING_AFTER_COUNT = 3;
+const TERMINATE_AFTER_COUNT = 6;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 export const CLOSE_CODES = {
@@ -19,7 +21,7 @@ export function serializeMessage(message: LiveMessage): Buffer {
 
 /** One authenticated WebSocket. It terminates itself if its client is dead or stalled. */
 export class LiveConnection {
-  private unansweredPingCount = 0;
+  private heartbeatsSincePong = 0;
 
   constructor(
     private readonly socket: WebSocket,
@@ -33,7 +35,7 @@ export class LiveConnection {
       HEARTBEAT_INTERVAL_MS,
     );
     socket.on('close', () => clearInterval(timer));
-    socket.on('pong', () => (this.unansweredPingCount = 0));
+    socket.on('pong', () => (this.heartbeatsSincePong = 0));
   }
 
   send(serializedMessage: Buffer): void {
@@ -52,13 +54,15 @@ export class LiveConnection {
   }
 
   private sendHeartbeat(heartbeat: LiveMessage): void {
-    if (this.unansweredPingCount >= MAX_UNANSWERED_PINGS) {
+    this.heartbeatsSincePong += 1;
+    if (this.heartbeatsSincePong >= TERMINATE_AFTER_COUNT) {
       this.socket.terminate();
       return;
     }
-    this.unansweredPingCount += 1;
-    this.socket.ping();
-    // JavaScript in the app cannot observe a ping frame, so it also gets a message.
+    if (this.heartbeatsSincePong >= PING_AFTER_COUNT) {
+      this.socket.ping();
+    }
+    // The heartbeat is a message because JavaScript in the app cannot observe a ping frame.
     this.send(serializeMessage(heartbeat));
   }
 }

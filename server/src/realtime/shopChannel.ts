@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+import {z} from 'zod';
 import type {Context} from '../context.js';
 import type {BoardNotification} from '../db/notifications.js';
 import {type Board, boardSchema} from '../schemas/board.js';
@@ -8,6 +10,8 @@ import {
   type LiveConnection,
   serializeMessage,
 } from './liveConnection.js';
+
+const compiledBoardSchema = z.compile(boardSchema);
 
 type BoardCause = Pick<BoardNotification, 'type' | 'turnId'>;
 
@@ -49,7 +53,7 @@ export class ShopChannel {
     const message = serializeMessage({
       type,
       shopId: board.shopId,
-      payload: {board: boardSchema.parse(board), turnId},
+      payload: {board: compiledBoardSchema.parse(board), turnId},
       at: board.serverTime,
     });
     for (const connection of this.connections) {
@@ -60,6 +64,8 @@ export class ShopChannel {
   /** Loads and broadcasts the board, unless `version` has been sent by then. */
   refreshBoard(cause: BoardCause, version = Infinity): void {
     this.enqueue(async () => {
+      // A notification can arrive just before the local commit that makes the load unnecessary.
+      await setImmediate();
       if (version > this.sentVersion) {
         this.broadcastBoard(await getBoard(this.context, this.shop), cause);
       }

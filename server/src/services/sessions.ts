@@ -1,7 +1,9 @@
 import {createHash, randomBytes} from 'node:crypto';
+import {sql} from 'kysely';
 import type {Context} from '../context.js';
 import type {Database} from '../db/database.js';
 import {sendNotification} from '../db/notifications.js';
+import {prepareQuery} from '../db/preparedQuery.js';
 import {addMinutes} from '../domain/time.js';
 import {ApiError} from '../errors.js';
 import type {MemberActor} from './shopScope.js';
@@ -107,14 +109,14 @@ export async function assertNotDeactivated(
   }
 }
 
-function findSession(db: Database, token: string) {
-  return db
+const findSession = prepareQuery('session', (db, tokenHash: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('memberships', join =>
       join
         .onRef('memberships.userId', '=', 'users.id')
-        .on(eb => eb('memberships.status', '=', 'active')),
+        .on(eb => eb('memberships.status', '=', sql.lit('active'))),
     )
     .leftJoin('shops', 'shops.id', 'memberships.shopId')
     .select([
@@ -129,9 +131,8 @@ function findSession(db: Database, token: string) {
       'shops.timeZone',
       'shops.active as isShopActive',
     ])
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
-}
+    .where('tokenHash', '=', tokenHash),
+);
 
 export function createUnauthenticatedError(): ApiError {
   return new ApiError(
@@ -145,7 +146,7 @@ export async function authenticate(
   token: string | undefined,
 ): Promise<Caller> {
   const now = clock.now();
-  const session = token ? await findSession(db, token) : undefined;
+  const session = token ? await findSession(db, hashToken(token)) : undefined;
   if (!session || addMinutes(session.lastUsedAt, IDLE_TIMEOUT_MIN) <= now) {
     throw createUnauthenticatedError();
   }

@@ -3,6 +3,7 @@ import type {Clock, Context} from '../context.js';
 import type {Database} from '../db/database.js';
 import type {DB} from '../db/generatedTypes.js';
 import {type BoardNotification, buildNotifyCall} from '../db/notifications.js';
+import {prepareQuery} from '../db/preparedQuery.js';
 import {loadShopStateAt} from '../db/shopState.js';
 import {getNextDeadline} from '../domain/breaks.js';
 import type {ShopState} from '../domain/shopState.js';
@@ -12,18 +13,13 @@ import {applyBreakTransitions} from './breakTransitions.js';
 import {sendPushes} from './pushes.js';
 import type {Actor, ShopScope} from './shopScope.js';
 
-async function lockShop(db: Database, shopId: string) {
-  const shop = await db
+const lockShop = prepareQuery('lock_shop', (db, shopId: string) =>
+  db
     .selectFrom('shops')
     .select(['timeZone', 'nextDeadlineAt'])
     .where('id', '=', shopId)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!shop) {
-    throw createNotFoundError('Shop', shopId);
-  }
-  return shop;
-}
+    .forUpdate(),
+);
 
 /** The actor can be deactivated between authentication and the lock. */
 function assertActorIsActive(state: ShopState, {membershipId}: Actor): void {
@@ -84,7 +80,11 @@ async function runAction<Result>(
   action: (scope: ShopScope) => Promise<Result>,
 ) {
   const {shopId, membershipId: actorId} = actor;
-  const {timeZone, nextDeadlineAt} = await lockShop(db, shopId);
+  const shop = await lockShop(db, shopId);
+  if (!shop) {
+    throw createNotFoundError('Shop', shopId);
+  }
+  const {timeZone, nextDeadlineAt} = shop;
   // The clock is read after the lock wait, so instants follow the commit order.
   const now = clock.now();
   const stateBefore = await loadShopStateAt(db, shopId, timeZone, now);
