@@ -1,3 +1,4 @@
+import {promisify} from 'node:util';
 import type {
   Compilable,
   CompiledQuery,
@@ -46,8 +47,12 @@ export function prepareQuery<Values extends unknown[], Row>(
 }
 
 function adaptClient(client: pg.PoolClient): PostgresPoolClient {
+  // With pg's own promise, V8 moves every result to the old generation, which inflates the heap.
+  const runQuery = promisify<pg.QueryConfig, pg.QueryResult>(
+    client.query.bind(client),
+  );
   const query = (text: string, values: unknown[]) =>
-    client.query({name: statementNamesBySql.get(text), text, values});
+    runQuery({name: statementNamesBySql.get(text), text, values});
   const release = (isBroken: boolean) => client.release(isBroken);
   // Kysely calls the cursor overload of `query` only to stream, which nothing does.
   return {query, release} as unknown as PostgresPoolClient;

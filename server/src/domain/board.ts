@@ -98,9 +98,9 @@ export function buildBoard(state: ShopState, now: Date): Board {
       .flatMap(member => member.activeTurn ?? [])
       .sort((a, b) => b.assignedAt.getTime() - a.assignedAt.getTime()),
     services: state.services.map(service => ({
-      ...service,
       proposedMembershipId:
         proposeTechnician(availableMembers, service.id)?.id ?? null,
+      ...service,
     })),
     waitlist: estimateWaits(state.waitlist, rotation, getDurationMin, now),
   };
