@@ -5,6 +5,7 @@ import NoShopScreen from '../screens/auth/NoShopScreen';
 import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import ShopInactiveScreen from '../screens/auth/ShopInactiveScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import {shopSetupRoutes} from './manageRoutes';
 import {Stack} from './stack';
 
 // Some screens exist in several session phases. A group's `navigationKey`
@@ -21,6 +22,7 @@ export const signedOutRoutes = (
 export const noShopRoutes = (
   <Stack.Group navigationKey="noShop">
     <Stack.Screen name="NoShop" component={NoShopScreen} />
+    {shopSetupRoutes}
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );

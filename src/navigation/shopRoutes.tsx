@@ -2,6 +2,7 @@ import AssignScreen from '../screens/assign/AssignScreen';
 import ShiftEditorScreen from '../screens/timesheets/ShiftEditorScreen';
 import StaffTimesheetScreen from '../screens/timesheets/StaffTimesheetScreen';
 import TimesheetsScreen from '../screens/timesheets/TimesheetsScreen';
+import {manageTabRoutes} from './manageRoutes';
 import {Stack} from './stack';
 import TabNavigator from './TabNavigator';
 
@@ -21,5 +22,6 @@ export const managerRoutes = (
     <Stack.Screen name="Timesheets" component={TimesheetsScreen} />
     <Stack.Screen name="StaffTimesheet" component={StaffTimesheetScreen} />
     <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+    {manageTabRoutes}
   </Stack.Group>
 );

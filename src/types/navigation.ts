@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Membership} from '../api/generatedApi';
 
 export type TabParamList = {
   Board: undefined;
@@ -29,9 +30,18 @@ type DeskParamList = {
 };
 
 type ManageParamList = {
-  ShopSetup: undefined;
+  /** `timeZone` is the choice that the TimeZone screen returns. */
+  ShopSetup: {timeZone: string} | undefined;
+  TimeZone: {selectedName: string};
   Services: undefined;
-  Staff: undefined;
+  ServiceEditor: {serviceId: string} | undefined;
+  /** Shows the invite code of `invitee`. */
+  Staff: {invitee: Membership} | undefined;
+  AddStaff: undefined;
+  InviteStaff: {member: Membership};
+  StaffMember: {membershipId: string};
+  StaffName: {member: Membership};
+  StaffSkills: {member: Membership};
 };
 
 type SettingsParamList = {

@@ -14,7 +14,9 @@ interface Props<Values extends FieldValues> extends LabeledInputProps {
   /** The server's limits for this field, from `generatedLimits.ts`. */
   limits?: {minLength?: number; maxLength?: number};
   /** Returns the error message for `text`, or undefined if it is valid. */
-  validate?: (text: string) => string | undefined;
+  validate?: (text: string, values: Values) => string | undefined;
+  /** A field whose `validate` reads this one, so it is validated again with it. */
+  dependentField?: FieldPathByValue<Values, string>;
   hasCounter?: boolean;
 }
 
@@ -24,6 +26,7 @@ const FormInput = <Values extends FieldValues>({
   name,
   limits: {minLength = 0, maxLength = Infinity} = {},
   validate,
+  dependentField,
   hasCounter = false,
   ...inputProps
 }: Props<Values>) => {
@@ -33,7 +36,7 @@ const FormInput = <Values extends FieldValues>({
   const getLength = (text: string) =>
     inputProps.secureTextEntry ? [...text].length : countCharacters(text);
 
-  function getErrorMessage(text: string): string | undefined {
+  function getErrorMessage(text: string, values: Values): string | undefined {
     const length = getLength(text);
     if (length < minLength) {
       return length === 0
@@ -43,13 +46,16 @@ const FormInput = <Values extends FieldValues>({
     if (length > maxLength) {
       return t('common.field.tooLong', {count: maxLength});
     }
-    return validate?.(text);
+    return validate?.(text, values);
   }
 
   const {field, fieldState} = useController({
     control,
     name,
-    rules: {validate: text => getErrorMessage(text) ?? true},
+    rules: {
+      validate: (text, values) => getErrorMessage(text, values) ?? true,
+      deps: dependentField,
+    },
   });
 
   return (

@@ -40,6 +40,11 @@ export const selectServicesById = createSelector(
   (services = []) => new Map(services.map(service => [service.id, service])),
 );
 
+export const selectActiveServices = createSelector(
+  (state: RootState) => selectBoard(state)?.services,
+  (services = []) => services.filter(service => !service.archived),
+);
+
 /** The rotation followed by the members who are off duty. */
 export const selectTurnRecords = createSelector(selectBoard, board =>
   board ? [...board.rotation, ...board.offDuty] : [],

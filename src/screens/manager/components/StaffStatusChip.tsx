@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import type {Membership} from '../../../api/generatedApi';
+import {StatusChip} from '../../../components/ui';
+import {selectBoard} from '../../../redux/board/selectors';
+import {useAppSelector} from '../../../redux/store';
+import RotationChip from '../../shared/RotationChip';
+import {useIsInviteExpired} from '../useIsInviteExpired';
+
+interface Props {
+  member: Membership;
+}
+
+const StaffStatusChip = ({member}: Props) => {
+  const {t} = useTranslation();
+  const isExpired = useIsInviteExpired(member);
+  const entry = useAppSelector(state =>
+    selectBoard(state)?.rotation.find(
+      ({membershipId}) => membershipId === member.id,
+    ),
+  );
+
+  switch (member.status) {
+    case 'active':
+      return <RotationChip entry={entry} />;
+    case 'invited':
+      return isExpired ? (
+        <StatusChip label={t('manage.staff.status.expired')} tone="error" />
+      ) : (
+        <StatusChip label={t('manage.staff.status.invited')} tone="brand" />
+      );
+    case 'inactive':
+      return (
+        <StatusChip label={t('manage.staff.status.inactive')} tone="neutral" />
+      );
+  }
+};
+
+export default StaffStatusChip;
