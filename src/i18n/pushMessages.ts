@@ -22,8 +22,8 @@ function getText(
       };
     case 'rotation.next':
       return {
-        title: t('notifications.next.title'),
-        body: t('notifications.next.body'),
+        title: t('board.banner.next'),
+        body: t('notifications.nextBody'),
       };
     case 'break.started':
       return {

@@ -14,13 +14,12 @@ function removeSeparators(text: string): string {
     .replace(/[^0-9A-Z]/g, '');
 }
 
-/** Returns the invite or sign-in code in `text`: the code alone, or a pasted message with exactly one. */
+/** Returns the invite or sign-in code in `text`, which is the code alone or a pasted message. */
 export function extractCode(text: string): string {
-  const [match, ...otherMatches] = text.match(CODE_IN_MESSAGE_PATTERN) ?? [];
+  // A shop name in capitals can also match, and a shared invite names the shop first.
+  const lastMatch = text.match(CODE_IN_MESSAGE_PATTERN)?.at(-1);
   const isMessage = text.trim().split(/\s+/).length > 2;
-  return removeSeparators(
-    isMessage && match && otherMatches.length === 0 ? match : text,
-  );
+  return removeSeparators(isMessage && lastMatch ? lastMatch : text);
 }
 
 /** Finds a typing error before it uses one of the limited attempts. */

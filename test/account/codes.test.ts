@@ -11,6 +11,7 @@ test.each([
   '\u200bK7M2QX',
   'Ｋ７Ｍ２ＱＸ',
   'Join Lotus Nails on Turnbloom as mai@example.com. Your code is K7M 2QX.',
+  'Join USA SPA on Turnbloom, then enter the invite code K7M2QX.',
 ])('%j gives the code K7M2QX', text => {
   expect(extractCode(text)).toBe('K7M2QX');
   expect(findCodeIssue(text)).toBeUndefined();
@@ -20,7 +21,6 @@ test.each([
   ['', 'wrongLength'],
   ['K7M2Q', 'wrongLength'],
   ['K7M2QXX', 'wrongLength'],
-  ['Use K7M2QX or ABC234', 'wrongLength'],
   ['K7M2OX', 'unusedCharacter'],
   ['k7m1qx', 'unusedCharacter'],
 ])('%j has the issue %s', (text, issue) => {

@@ -103,3 +103,13 @@ test('the language can be changed before signing in', async () => {
 
   expect(screen.getByRole('button', {name: 'Đăng nhập'})).toBeOnTheScreen();
 });
+
+test('changing the language leaves no error in the previous one', async () => {
+  await renderApp({storage: createStorage({token: null})});
+  await press('Sign in');
+  expect(screen.getAllByRole('alert')).toHaveLength(2);
+
+  await press('Español', 'radio');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

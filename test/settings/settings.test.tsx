@@ -22,7 +22,7 @@ test('Settings shows the account, the shop and the version', async () => {
 });
 
 test.each([
-  ['ios', /A locked iPhone gets break reminders, but not new turns/],
+  ['ios', /A locked iPhone can get break reminders, but not new turns/],
   ['android', /turns reach this phone even when it's locked/],
 ])(
   'Settings states what a locked %s phone receives',

@@ -31,8 +31,8 @@ function useConnectionText(): NotificationText | null {
         : t('notifications.connection.working');
     }
     return position === 1
-      ? t('notifications.next.title')
-      : t('notifications.connection.ahead', {count: position - 1});
+      ? t('board.banner.next')
+      : t('board.banner.ahead', {count: position - 1});
   }
 
   if (!entry) {

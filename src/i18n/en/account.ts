@@ -33,7 +33,7 @@ export default {
     code: 'Sign-in code',
     submit: 'Save and sign in',
     managerHelp:
-      "If you're a manager, ask whoever runs Turnbloom for your shop.",
+      'Managers get their code from whoever runs Turnbloom for the shop.',
   },
   noShop: {
     title: 'Ask your manager for an invite',
@@ -42,7 +42,7 @@ export default {
     submit: 'Join shop',
     joined: 'Welcome to {{shopName}}',
     setUpShop: 'Set up my own shop',
-    setUpShopDetail: 'For owners and managers',
+    setUpShopDetail: "For a salon that's new to Turnbloom",
   },
   shopInactive: {
     message:

@@ -5,10 +5,7 @@ export default {
   },
   turnAssigned: "It's your turn",
   turnCancelled: 'Your turn was cancelled',
-  next: {
-    title: "You're next",
-    body: "You're first in the rotation.",
-  },
+  nextBody: "You're first in the rotation.",
   breakStarted: {
     auto: 'Time for your break',
     manual: 'Your manager started your break',
@@ -19,24 +16,22 @@ export default {
     body: "You're back in the rotation.",
   },
   connection: {
-    ahead_one: '{{count}} ahead of you',
-    ahead_other: '{{count}} ahead of you',
     working: 'With a customer',
     onBreak: 'On break until {{time}}',
     clockedIn: 'Clocked in at {{shopName}}',
     reconnecting: "Turn alerts can't reach this phone until it's back online.",
   },
   lockedPhone: {
-    ios: 'A locked iPhone gets break reminders, but not new turns. Keep Turnbloom on screen while you wait.',
+    ios: 'A locked iPhone can get break reminders, but not new turns. Keep Turnbloom on screen while you wait.',
     android:
-      "While you're clocked in, turns reach this phone even when it's locked. Swiping Turnbloom away or a battery saver can stop them.",
+      "With notifications on, turns reach this phone even when it's locked. Swiping Turnbloom away or a battery saver can stop them.",
   },
   prompt: {
     title: 'Never miss a turn',
     turn: 'When a turn is yours',
     next: "When you're next",
     break: 'When a break starts or ends',
-    message: "You're clocked in. Turnbloom can alert you with a sound:",
+    message: "You're clocked in. Get an alert with a sound:",
   },
   turnOn: 'Turn on notifications',
 };

@@ -46,7 +46,7 @@ export default {
     submit: 'Unirme al salón',
     joined: 'Ya eres parte de {{shopName}}',
     setUpShop: 'Crear mi propio salón',
-    setUpShopDetail: 'Si diriges un salón',
+    setUpShopDetail: 'Si tu salón aún no usa Turnbloom',
   },
   shopInactive: {
     message:

@@ -7,10 +7,7 @@ export default {
   },
   turnAssigned: 'Es tu turno',
   turnCancelled: 'Tu turno se canceló',
-  next: {
-    title: 'Sigues tú',
-    body: 'Estás en el primer lugar de la rotación.',
-  },
+  nextBody: 'Estás en el primer lugar de la rotación.',
   breakStarted: {
     auto: 'Es hora de tu descanso',
     manual: 'Tu gerente inició tu descanso',
@@ -21,8 +18,6 @@ export default {
     body: 'Ya estás de vuelta en la rotación.',
   },
   connection: {
-    ahead_one: '{{count}} persona antes que tú',
-    ahead_other: '{{count}} personas antes que tú',
     working: 'Con un cliente',
     onBreak: 'En descanso hasta: {{time}}',
     clockedIn: 'En jornada en {{shopName}}',
@@ -30,16 +25,16 @@ export default {
       'Los avisos de turno no llegarán hasta que vuelva la conexión.',
   },
   lockedPhone: {
-    ios: 'Un iPhone bloqueado recibe avisos de descanso, pero no de turnos nuevos. Deja Turnbloom en pantalla mientras esperas.',
+    ios: 'Un iPhone bloqueado puede recibir avisos de descanso, pero no de turnos nuevos. Deja Turnbloom en pantalla mientras esperas.',
     android:
-      'Durante tu jornada, los turnos llegan aunque el teléfono esté bloqueado. Cerrar Turnbloom o el ahorro de batería pueden impedirlo.',
+      'Con las notificaciones activadas, los turnos llegan aunque el teléfono esté bloqueado. Cerrar Turnbloom o el ahorro de batería pueden impedirlo.',
   },
   prompt: {
     title: 'No te pierdas ningún turno',
     turn: 'Cuando un turno es tuyo',
     next: 'Cuando sigues tú',
     break: 'Al empezar o terminar un descanso',
-    message: 'Ya marcaste entrada. Turnbloom puede avisarte con un sonido:',
+    message: 'Ya marcaste entrada. Recibe un aviso con sonido:',
   },
   turnOn: 'Activar notificaciones',
 } satisfies typeof en;

@@ -33,8 +33,7 @@ export default {
       'Quản lý tạo mã ở tên của bạn trong danh sách nhân viên. Mã dùng được 15 phút.',
     code: 'Mã đăng nhập',
     submit: 'Lưu và đăng nhập',
-    managerHelp:
-      'Nếu bạn là quản lý, hãy hỏi người vận hành Turnbloom cho tiệm.',
+    managerHelp: 'Quản lý lấy mã từ người vận hành Turnbloom cho tiệm.',
   },
   noShop: {
     title: 'Hỏi quản lý để lấy mã mời',
@@ -43,7 +42,7 @@ export default {
     submit: 'Vào tiệm',
     joined: 'Chào mừng đến {{shopName}}',
     setUpShop: 'Tạo tiệm của tôi',
-    setUpShopDetail: 'Dành cho chủ tiệm và quản lý',
+    setUpShopDetail: 'Cho tiệm chưa dùng Turnbloom',
   },
   shopInactive: {
     message:

@@ -80,7 +80,8 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
         />
       </View>
       <View style={styles.language}>
-        <LanguageSwitch />
+        {/* The form stores its errors as text in the previous language. */}
+        <LanguageSwitch onChange={() => form.clearErrors()} />
       </View>
     </ScreenLayout>
   );

@@ -10,7 +10,7 @@ interface Props {
   message: string;
 }
 
-const FormIntro = ({icon, tone, title, message}: Props) => (
+const FormIntro = ({icon, tone = 'solid', title, message}: Props) => (
   <View style={styles.intro}>
     <View style={styles.icon}>
       <IconTile icon={icon} tone={tone} size="large" />

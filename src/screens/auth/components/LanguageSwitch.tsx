@@ -4,7 +4,11 @@ import {findSupportedLanguage, LANGUAGE_OPTIONS} from '../../../i18n/languages';
 import {languageChosen} from '../../../redux/settings/slice';
 import {useAppDispatch} from '../../../redux/store';
 
-const LanguageSwitch = () => {
+interface Props {
+  onChange: () => void;
+}
+
+const LanguageSwitch = ({onChange}: Props) => {
   const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -12,7 +16,10 @@ const LanguageSwitch = () => {
       label={t('account.language')}
       options={LANGUAGE_OPTIONS}
       value={findSupportedLanguage([i18n.language])}
-      onChange={language => dispatch(languageChosen(language))}
+      onChange={language => {
+        dispatch(languageChosen(language));
+        onChange();
+      }}
     />
   );
 };
