@@ -36,6 +36,11 @@ test('Clock explains each refused clock-in', async ({shop, openPhone}) => {
     {locationPermission: 'approximate'},
     'Precise location is needed',
   );
+
+  await updatePhone(page, {locationPermission: 'precise', fix: null});
+  await getButton(page, 'Clock In').click();
+  await expect(getButton(page, 'Finding your location…')).toBeDisabled();
+  await inspectScreen(page, 'clock-locating');
 });
 
 test('a technician takes a break and clocks out', async ({demo, openPhone}) => {

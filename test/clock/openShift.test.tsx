@@ -62,6 +62,23 @@ describe('the timer', () => {
     expect(getTimer()).toHaveTextContent(/^–:––/);
   });
 
+  test('does not count a break that it could not load as work', async () => {
+    const {server, sendBoard} = await openClock();
+    server.disconnect(CURRENT_SHIFT);
+
+    await sendBoard(
+      buildBoard({
+        version: 2,
+        serverTime: getInstant(40),
+        rotation: [buildEntry({availableSince: getInstant(35)})],
+      }),
+    );
+
+    expect(getTimer()).toHaveTextContent(
+      /since you clocked in, breaks included$/,
+    );
+  });
+
   test('counts a break down and stops at zero', async () => {
     const openBreak = buildBreak({scheduledEndAt: getInstant(0.25)});
     await openClock({

@@ -42,7 +42,7 @@ const ClockScreen = () => {
               businessDate={businessDate}
               query={{
                 ...shiftQuery,
-                currentData: findOpenShift(current, entry),
+                currentData: findOpenShift(shiftQuery, entry),
               }}
             />
           ) : (

@@ -8,14 +8,20 @@ import {getWorkedMs} from '../../utils/workedTime';
 
 export type OpenShift = CurrentShift & {shift: ShiftRecord};
 
-/** Returns `current` only if it describes the shift of `entry`; a cached response can be for an earlier one. */
+/** Returns the cached response only if it describes the shift of `entry` and can be trusted for its hours. */
 export function findOpenShift(
-  current: CurrentShift | undefined,
+  {currentData, error}: {currentData?: CurrentShift; error?: unknown},
   entry: RotationEntry,
 ): OpenShift | undefined {
-  return current?.shift?.clockInAt === entry.clockInAt
-    ? {...current, shift: current.shift}
-    : undefined;
+  if (currentData?.shift?.clockInAt !== entry.clockInAt) {
+    return undefined;
+  }
+  // A response that precedes the last status change may lack a break.
+  // Without an error, a refetch replaces it at once.
+  const changedAt = entry.openBreak?.startAt ?? entry.availableSince;
+  return error && currentData.serverTime < changedAt
+    ? undefined
+    : {...currentData, shift: currentData.shift};
 }
 
 /** Includes the closed shifts of the same day. */
