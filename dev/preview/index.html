@@ -70,7 +70,9 @@
         box-sizing: content-box;
         border: 8px solid #221a24;
         border-radius: 36px;
-        background: #f7f5f7;
+        /* The padding stands for the status bar and the home bar. */
+        padding: 20px 0 8px;
+        background: linear-gradient(#f4e1ec 50%, white 50%);
       }
       .preview .phone {
         width: 390px;

@@ -64,17 +64,22 @@ export function findLayoutFaults() {
 
 /** Runs in the page. Scales all text as the OS text size setting does; 1 restores it. */
 export function scaleText(scale) {
-  const elements = [
-    ...document.querySelectorAll('[dir=auto], [dir=auto] span'),
-  ];
-  const originals = elements.map(element => {
-    const {fontSize, lineHeight} = getComputedStyle(element);
-    element.originalMetrics ??= {fontSize, lineHeight};
-    return element.originalMetrics;
-  });
-  elements.forEach((element, index) => {
-    for (const [property, value] of Object.entries(originals[index])) {
-      element.style[property] = `${parseFloat(value) * scale}px`;
-    }
-  });
+  document.getElementById('text-scale')?.remove();
+  if (scale === 1) {
+    return;
+  }
+  const rules = [...document.querySelectorAll('[dir=auto]')].map(
+    (element, index) => {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      element.dataset.textIndex = index;
+      return `[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`;
+    },
+  );
+  const style = document.createElement('style');
+  style.id = 'text-scale';
+  style.textContent = rules.join('');
+  document.head.append(style);
 }

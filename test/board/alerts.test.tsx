@@ -47,6 +47,14 @@ test('a restart does not repeat the alert', async () => {
   expect(phone.state.alertHapticCount).toBe(0);
 });
 
+test('a turn that is already in progress at sign-in raises no alert', async () => {
+  await renderApp({
+    board: buildBusyBoard({status: 'in_progress', startedAt: NOW}),
+  });
+
+  expect(screen.queryByTestId('turn-alert')).toBeNull();
+});
+
 test('the banner opens My Turn', async () => {
   await renderApp({board: buildBusyBoard({note: 'Almond shape'})});
 

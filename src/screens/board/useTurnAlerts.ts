@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {api, type Turn} from '../../api/generatedApi';
 import {useIsOverlayPresented} from '../../components/ui';
 import {
@@ -31,6 +31,7 @@ export function useTurnAlerts() {
   const alertedTurnId = useAppSelector(selectAlertedTurnId);
   const isFromServer = useAppSelector(selectIsBoardFromServer);
   const isOverlayPresented = useIsOverlayPresented();
+  const hasLoaded = useRef(false);
   const [alert, setAlert] = useState<TurnAlert | null>(null);
 
   function reportNewTurn(turn: Turn) {
@@ -60,7 +61,10 @@ export function useTurnAlerts() {
   const handleTurnChange = useEffectEvent(() => {
     dispatch(alertedTurnChanged(ownTurn?.id ?? null));
     if (ownTurn) {
-      reportNewTurn(ownTurn);
+      // A turn in progress is news only if it was reassigned while the app was running.
+      if (ownTurn.status === 'assigned' || hasLoaded.current) {
+        reportNewTurn(ownTurn);
+      }
       return;
     }
     setAlert(null);
@@ -77,6 +81,7 @@ export function useTurnAlerts() {
     if (isFromServer && ownTurnId !== alertedTurnId) {
       handleTurnChange();
     }
+    hasLoaded.current = isFromServer;
   }, [alertedTurnId, isFromServer, ownTurnId]);
 
   const isActedOn =
