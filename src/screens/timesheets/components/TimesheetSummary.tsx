@@ -10,6 +10,7 @@ import {
   Notice,
   Section,
 } from '../../../components/ui';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {joinDetails} from '../../../utils/text';
 import {sumDays} from '../barChart';
 import {useShopCalendar} from '../useShopCalendar';
@@ -24,6 +25,7 @@ const TimesheetSummary = ({timesheet}: Props) => {
   const {from, to, attentionShifts, staff} = timesheet;
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const {formatDay} = useShopCalendar();
 
   const sortedRows = [
@@ -45,7 +47,9 @@ const TimesheetSummary = ({timesheet}: Props) => {
             {attentionShifts.map(shift => (
               <ListRow
                 key={shift.id}
-                leading={<IconTile icon={TriangleAlert} tone="warning" />}
+                leading={
+                  !isNarrow && <IconTile icon={TriangleAlert} tone="warning" />
+                }
                 title={shift.displayName}
                 detail={joinDetails(
                   shift.attentionReason &&
