@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Membership} from '../api/generatedApi';
+import type {Membership, WaitlistEntry} from '../api/generatedApi';
 
 export type TabParamList = {
   Board: undefined;
@@ -27,6 +27,10 @@ type BoardParamList = {
 type DeskParamList = {
   TurnSheet: undefined;
   TurnRules: undefined;
+  History: undefined;
+  WaitingCustomer: {customer?: WaitlistEntry};
+  AdjustCredit: {membershipId: string};
+  StaffClockIn: undefined;
 };
 
 type ManageParamList = {

@@ -19,13 +19,14 @@ export const selectAlertedTurnId = (state: RootState) =>
 
 export const selectOpenTurnId = (state: RootState) => state.board.openTurnId;
 
-/** The signed-in member's rotation entry; undefined while she is not clocked in. */
-export function selectOwnEntry(state: RootState) {
-  const ownId = selectMembershipId(state);
-  return selectBoard(state)?.rotation.find(
-    entry => entry.membershipId === ownId,
+export const selectRotationEntry = (state: RootState, membershipId?: string) =>
+  selectBoard(state)?.rotation.find(
+    entry => entry.membershipId === membershipId,
   );
-}
+
+/** The signed-in member's rotation entry; undefined while she is not clocked in. */
+export const selectOwnEntry = (state: RootState) =>
+  selectRotationEntry(state, selectMembershipId(state));
 
 export const selectActiveTurn = (state: RootState, membershipId?: string) =>
   selectBoard(state)?.activeTurns.find(
@@ -49,6 +50,9 @@ export const selectActiveServices = createSelector(
 export const selectTurnRecords = createSelector(selectBoard, board =>
   board ? [...board.rotation, ...board.offDuty] : [],
 );
+
+export const selectTurnRecord = (state: RootState, membershipId?: string) =>
+  selectTurnRecords(state).find(record => record.membershipId === membershipId);
 
 /** The name by which a sentence refers to each member. */
 export const selectShortNamesById = createSelector(

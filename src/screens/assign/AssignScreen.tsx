@@ -1,15 +1,10 @@
-import Palette from 'lucide-react-native/icons/palette';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionButton,
-  EmptyMessage,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components/ui';
+import {ScreenHeader, ScreenLayout} from '../../components/ui';
 import {selectBoard} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import ConnectionBanner from '../shared/ConnectionBanner';
+import NoServicesMessage from '../shared/NoServicesMessage';
 import AssignForm from './components/AssignForm';
 
 const AssignScreen = ({navigation, route}: ScreenProps<'Assign'>) => {
@@ -33,15 +28,7 @@ const AssignScreen = ({navigation, route}: ScreenProps<'Assign'>) => {
   }
   return (
     <ScreenLayout header={header}>
-      <EmptyMessage
-        icon={Palette}
-        title={t('assign.noServices.title')}
-        message={t('assign.noServices.message')}>
-        <ActionButton
-          label={t('assign.noServices.action')}
-          onPress={() => navigation.navigate('Services')}
-        />
-      </EmptyMessage>
+      <NoServicesMessage />
     </ScreenLayout>
   );
 };

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import Table2 from 'lucide-react-native/icons/table-2';
 import Users from 'lucide-react-native/icons/users';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import type {Board} from '../../api/generatedApi';
 import {
   ActionButton,
   EmptyMessage,
+  IconButton,
   ScreenHeader,
   ScreenLayout,
   useSheetState,
@@ -23,9 +25,13 @@ import BoardView from '../shared/BoardView';
 import ConnectionBanner from '../shared/ConnectionBanner';
 import LiveChip from '../shared/LiveChip';
 import NextUpCard from '../shared/NextUpCard';
+import SetupChecklist from '../shared/SetupChecklist';
+import StaffClockInButton from '../shared/StaffClockInButton';
+import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
+import WaitlistSection from '../shared/waitlist/WaitlistSection';
 import PositionBanner from './components/PositionBanner';
 import RotationSection from './components/RotationSection';
-import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
+import WaitingCountLine from './components/WaitingCountLine';
 
 const BoardScreen = () => {
   const {t} = useTranslation();
@@ -39,19 +45,25 @@ const BoardScreen = () => {
   const scrollRef = useRef<ScrollView>(null);
   const technicianSheet = useSheetState<string>();
 
-  function renderBoard({rotation, activeTurns}: Board) {
+  function renderBoard({rotation, activeTurns, waitlist}: Board) {
     if (rotation.length === 0) {
       return (
-        <EmptyMessage
-          icon={Users}
-          title={t('board.empty.title')}
-          message={t('board.empty.message')}>
-          <ActionButton
-            icon={Clock}
-            label={t('board.goToClock')}
-            onPress={() => navigation.navigate('Tabs', {screen: 'Clock'})}
-          />
-        </EmptyMessage>
+        <>
+          {isManager && waitlist.length > 0 && (
+            <WaitlistSection waitlist={waitlist} />
+          )}
+          <EmptyMessage
+            icon={Users}
+            title={t('board.empty.title')}
+            message={t('board.empty.message')}>
+            <ActionButton
+              icon={Clock}
+              label={t('board.goToClock')}
+              onPress={() => navigation.navigate('Tabs', {screen: 'Clock'})}
+            />
+            <StaffClockInButton />
+          </EmptyMessage>
+        </>
       );
     }
     return (
@@ -62,12 +74,20 @@ const BoardScreen = () => {
             onExplain={technicianSheet.open}
           />
         )}
-        {isManager && <NextUpCard rotation={rotation} />}
+        {isManager ? (
+          <>
+            <NextUpCard rotation={rotation} />
+            <WaitlistSection waitlist={waitlist} />
+          </>
+        ) : (
+          <WaitingCountLine waitlist={waitlist} />
+        )}
         <RotationSection
           rotation={rotation}
           onSelect={technicianSheet.open}
           onScrollTo={y => scrollRef.current?.scrollTo({y})}
         />
+        <StaffClockInButton />
         <ActiveTurnsSection turns={activeTurns} />
       </>
     );
@@ -83,11 +103,21 @@ const BoardScreen = () => {
             <ScreenHeader
               eyebrow={joinDetails(shopName, date && formatDate(date, 'short'))}
               title={t('common.tabs.Board')}
-              trailing={<LiveChip />}
+              trailing={
+                <>
+                  <LiveChip />
+                  <IconButton
+                    icon={Table2}
+                    label={t('desk.sheet.title')}
+                    onPress={() => navigation.navigate('TurnSheet')}
+                  />
+                </>
+              }
             />
             <ConnectionBanner />
           </>
         }>
+        <SetupChecklist />
         <BoardView>{renderBoard}</BoardView>
       </ScreenLayout>
       <TechnicianSheet

@@ -21,9 +21,12 @@ import {
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import {getTurnOutcome} from '../../utils/rotation';
 import {joinDetails} from '../../utils/text';
+import CorrectionList from '../shared/corrections/CorrectionList';
+import CorrectionSheet from '../shared/corrections/CorrectionSheet';
+import type {TurnCorrection} from '../shared/corrections/turnCorrections';
+import TurnDetails from '../shared/TurnDetails';
 import CancelTurnModal from './components/CancelTurnModal';
 import TurnButton from './components/TurnButton';
-import TurnDetails from '../shared/TurnDetails';
 import {useOpenTurn} from './useOpenTurn';
 
 const OUTCOME_ICONS = {
@@ -42,6 +45,7 @@ const MyTurnSheet = () => {
   const isManager = useAppSelector(selectIsManager);
   const {isOpen, turn, error, refetch} = useOpenTurn();
   const cancelPrompt = useSheetState<Turn>();
+  const correctionSheet = useSheetState<TurnCorrection>();
 
   const technicianId = isManager && turn ? turn.membershipId : ownId;
   const isOwn = technicianId === ownId;
@@ -57,7 +61,14 @@ const MyTurnSheet = () => {
 
   function renderContent(shownTurn: Turn) {
     if (!outcome) {
-      return <TurnDetails turn={shownTurn} />;
+      return (
+        <>
+          <TurnDetails turn={shownTurn} />
+          {isManager && (
+            <CorrectionList turn={shownTurn} onSelect={correctionSheet.open} />
+          )}
+        </>
+      );
     }
     return (
       <EmptyMessage
@@ -118,6 +129,12 @@ const MyTurnSheet = () => {
           {renderContent}
         </QueryView>
       </ModalSheet>
+      <CorrectionSheet
+        correction={correctionSheet.item}
+        isVisible={correctionSheet.isVisible}
+        onCorrected={close}
+        onClose={correctionSheet.close}
+      />
       {cancelPrompt.item && (
         <CancelTurnModal
           turn={cancelPrompt.item}

@@ -1,15 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, ModalSheet} from '../../../components/ui';
+import {AppText, ModalSheet, useSheetState} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {selectBoard, selectTurnRecords} from '../../../redux/board/selectors';
+import {selectBoard, selectTurnRecord} from '../../../redux/board/selectors';
 import {selectIsManager} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {spacing} from '../../../theme';
 import {isAvailable} from '../../../utils/rotation';
 import {joinDetails} from '../../../utils/text';
+import FinishedTurnSheet from '../corrections/FinishedTurnSheet';
+import type {RecordedTurn} from '../corrections/turnCorrections';
 import RotationChip from '../RotationChip';
 import {useCarryOverLabel} from '../useCarryOverLabel';
+import ClockOutModal from './ClockOutModal';
+import DeskActions from './DeskActions';
 import MoveButtons from './MoveButtons';
 import PositionExplanation from './PositionExplanation';
 import TurnLedger from './TurnLedger';
@@ -26,38 +30,71 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
   const {formatTime} = useFormatters();
   const isManager = useAppSelector(selectIsManager);
   const rotation = useAppSelector(selectBoard)?.rotation ?? [];
-  const record = useAppSelector(selectTurnRecords).find(
-    item => item.membershipId === membershipId,
-  );
+  const record = useAppSelector(state => selectTurnRecord(state, membershipId));
   const entry = rotation.find(item => item.membershipId === membershipId);
+  const turnSheet = useSheetState<RecordedTurn>();
+  const clockOutPrompt = useSheetState<string>();
   const carryOverLabel = useCarryOverLabel(entry);
   const availableCount = rotation.filter(isAvailable).length;
   const canMove =
     isManager && entry && isAvailable(entry) && availableCount > 1;
 
   return (
-    <ModalSheet
-      isVisible={isVisible && record !== undefined}
-      title={record?.displayName ?? ''}
-      onClose={onClose}
-      footer={
-        canMove && <MoveButtons entry={entry} availableCount={availableCount} />
-      }>
-      <View style={styles.summary}>
-        <RotationChip entry={entry} />
-        {entry && (
-          <AppText variant="secondary">
-            {joinDetails(
-              t('board.rotation.position', {position: entry.position}),
-              carryOverLabel ??
-                t('board.why.clockedIn', {time: formatTime(entry.clockInAt)}),
-            )}
-          </AppText>
+    <>
+      {' '}
+      <ModalSheet
+        isVisible={isVisible && record !== undefined}
+        title={record?.displayName ?? ''}
+        onClose={onClose}
+        footer={
+          canMove && (
+            <MoveButtons entry={entry} availableCount={availableCount} />
+          )
+        }>
+        <View style={styles.summary}>
+          <RotationChip entry={entry} />
+          {entry && (
+            <AppText variant="secondary">
+              {joinDetails(
+                t('board.rotation.position', {position: entry.position}),
+                carryOverLabel ??
+                  t('board.why.clockedIn', {time: formatTime(entry.clockInAt)}),
+              )}
+            </AppText>
+          )}
+        </View>
+        {isManager && record && (
+          <DeskActions
+            membershipId={record.membershipId}
+            entry={entry}
+            onClockOut={clockOutPrompt.open}
+            onLeave={onClose}
+          />
         )}
-      </View>
-      {entry && <PositionExplanation entry={entry} rotation={rotation} />}
-      {record && <TurnLedger record={record} />}
-    </ModalSheet>
+        {entry && <PositionExplanation entry={entry} rotation={rotation} />}
+        {record && (
+          <TurnLedger
+            record={record}
+            onSelectTurn={isManager ? turnSheet.open : undefined}
+          />
+        )}
+      </ModalSheet>
+      {turnSheet.item && (
+        <FinishedTurnSheet
+          turn={turnSheet.item}
+          isVisible={turnSheet.isVisible}
+          onClose={turnSheet.close}
+        />
+      )}
+      {clockOutPrompt.item && (
+        <ClockOutModal
+          membershipId={clockOutPrompt.item}
+          isVisible={clockOutPrompt.isVisible}
+          onClockedOut={onClose}
+          onClose={clockOutPrompt.close}
+        />
+      )}
+    </>
   );
 };
 

@@ -12,38 +12,55 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {formatSignedCredit} from '../../../i18n/formatters';
 import {colors, getServiceColor} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
+import type {RecordedTurn} from '../corrections/turnCorrections';
+import {getLedgerLines, type LedgerLine} from '../ledger';
 
 interface Props {
   record: TurnRecord;
+  /** Makes each finished turn a button. */
+  onSelectTurn?: (turn: RecordedTurn) => void;
 }
 
 /** Every turn and adjustment that adds up to the technician's count. */
-const TurnLedger = ({record}: Props) => {
+const TurnLedger = ({record, onSelectTurn}: Props) => {
   const {t} = useTranslation();
   const {formatTime, formatTurns} = useFormatters();
   const {getService} = useBoardLookups();
+  const lines = getLedgerLines(record);
 
-  const lines = [
-    ...record.finishedTurns.map(turn => ({
-      id: turn.id,
-      at: turn.endedAt,
-      title: getService(turn.serviceId).name,
-      detail: joinDetails(
-        turn.customerLabel,
-        turn.source !== 'walk_in' && t(`common.source.${turn.source}`),
-      ),
-      color: getServiceColor(getService(turn.serviceId).colorHex).hex,
-      amount: turn.credit,
-    })),
-    ...record.adjustments.map(adjustment => ({
-      id: adjustment.id,
-      at: adjustment.createdAt,
-      title: t(`board.ledger.${adjustment.kind}`),
-      detail: adjustment.reason,
-      color: colors.controlBorder,
-      amount: adjustment.amount,
-    })),
-  ].sort((a, b) => a.at.localeCompare(b.at));
+  function renderLine({id, at, turn, adjustment}: LedgerLine) {
+    const amount = (
+      <AppText variant="row">
+        {formatSignedCredit(turn ? turn.credit : adjustment.amount)}
+      </AppText>
+    );
+    if (adjustment) {
+      return (
+        <ListRow
+          key={id}
+          leading={<ColorDot color={colors.controlBorder} />}
+          title={t(`board.ledger.${adjustment.kind}`)}
+          detail={joinDetails(formatTime(at), adjustment.reason)}
+          trailing={amount}
+        />
+      );
+    }
+    const service = getService(turn.serviceId);
+    return (
+      <ListRow
+        key={id}
+        leading={<ColorDot color={getServiceColor(service.colorHex).hex} />}
+        title={service.name}
+        detail={joinDetails(
+          formatTime(at),
+          turn.customerLabel,
+          turn.source !== 'walk_in' && t(`common.source.${turn.source}`),
+        )}
+        trailing={amount}
+        onPress={onSelectTurn && (() => onSelectTurn(turn))}
+      />
+    );
+  }
 
   return (
     <Section
@@ -52,19 +69,7 @@ const TurnLedger = ({record}: Props) => {
       {lines.length === 0 ? (
         <AppText variant="secondary">{t('board.ledger.empty')}</AppText>
       ) : (
-        <ListCard isMuted>
-          {lines.map(({id, at, title, detail, color, amount}) => (
-            <ListRow
-              key={id}
-              leading={<ColorDot color={color} />}
-              title={title}
-              detail={joinDetails(formatTime(at), detail)}
-              trailing={
-                <AppText variant="row">{formatSignedCredit(amount)}</AppText>
-              }
-            />
-          ))}
-        </ListCard>
+        <ListCard isMuted>{lines.map(renderLine)}</ListCard>
       )}
     </Section>
   );

@@ -1,0 +1,119 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type Membership, useListStaffQuery} from '../../api/generatedApi';
+import QueryView from '../../components/QueryView';
+import {
+  ActionButton,
+  AppText,
+  Avatar,
+  EmptyMessage,
+  ListCard,
+  ListRow,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/ui';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {selectBoard} from '../../redux/board/selectors';
+import {selectMembershipId} from '../../redux/session/selectors';
+import {useAppSelector} from '../../redux/store';
+import type {ScreenProps} from '../../types/navigation';
+import ConnectionBanner from '../shared/ConnectionBanner';
+import RotationChip from '../shared/RotationChip';
+import StaffClockInProblem from '../shared/StaffClockInProblem';
+import {useStaffClockIn} from '../shared/useStaffClockIn';
+
+const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
+  const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
+  const ownId = useAppSelector(selectMembershipId);
+  const rotation = useAppSelector(selectBoard)?.rotation ?? [];
+  const staffQuery = useLiveQuery(useListStaffQuery());
+  const {clockIn, isFixRequired, problemProps} = useStaffClockIn();
+  // A row stays after its clock-in, so a second tap cannot reach the next person's button.
+  const [hiddenIds] = useState(() => [
+    ownId,
+    ...rotation.map(entry => entry.membershipId),
+  ]);
+
+  function renderRow({id, displayName, hasAccount}: Membership) {
+    const entry = rotation.find(({membershipId}) => membershipId === id);
+    return (
+      <ListRow
+        key={id}
+        leading={!isNarrow && <Avatar name={displayName} />}
+        title={displayName}
+        detail={hasAccount ? undefined : t('desk.clockIn.noPhone')}
+        trailing={
+          entry ? (
+            <RotationChip entry={entry} />
+          ) : (
+            <ActionButton
+              variant="secondary"
+              size="small"
+              label={t('desk.clockIn.action')}
+              accessibilityLabel={t('desk.clockIn.label', {name: displayName})}
+              onPress={() => clockIn(id)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  function renderStaff(staff: Membership[]) {
+    const members = staff
+      .filter(({id, status}) => status === 'active' && !hiddenIds.includes(id))
+      .sort((a, b) => Number(a.hasAccount) - Number(b.hasAccount));
+    const staffLink = (
+      <ActionButton
+        variant="text"
+        label={t('desk.clockIn.openStaff')}
+        onPress={() => navigation.navigate('Staff')}
+      />
+    );
+    if (members.length === 0) {
+      return (
+        <EmptyMessage
+          icon={UserCheck}
+          title={t('desk.clockIn.emptyTitle')}
+          message={t('desk.clockIn.emptyMessage')}>
+          {staffLink}
+        </EmptyMessage>
+      );
+    }
+    return (
+      <>
+        <AppText variant="lead">
+          {t(
+            isFixRequired
+              ? 'desk.clockIn.withLocation'
+              : 'desk.clockIn.withoutLocation',
+          )}
+        </AppText>
+        <ListCard>{members.map(renderRow)}</ListCard>
+        {staffLink}
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      onRefresh={staffQuery.refetch}
+      header={
+        <>
+          <ScreenHeader
+            title={t('desk.clockIn.title')}
+            onBack={navigation.goBack}
+          />
+          <ConnectionBanner />
+          <StaffClockInProblem {...problemProps} />
+        </>
+      }>
+      <QueryView query={staffQuery}>{renderStaff}</QueryView>
+    </ScreenLayout>
+  );
+};
+
+export default StaffClockInScreen;

@@ -1,0 +1,75 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useUpdateShopMutation} from '../../api/generatedApi';
+import DiscardGuard from '../../components/DiscardGuard';
+import {
+  ActionButton,
+  Notice,
+  ScreenHeader,
+  ScreenLayout,
+  useShowToast,
+} from '../../components/ui';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {selectShop} from '../../redux/session/selectors';
+import {refreshAccount} from '../../redux/session/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/store';
+import type {ScreenProps} from '../../types/navigation';
+import ConnectionBanner from '../shared/ConnectionBanner';
+import ServiceRulesSection from './components/ServiceRulesSection';
+import TurnRuleFields, {type TurnRuleValues} from './components/TurnRuleFields';
+
+const TurnRulesScreen = ({navigation}: ScreenProps<'TurnRules'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const shop = useAppSelector(selectShop);
+  const [updateShop] = useUpdateShopMutation();
+
+  const form = useForm<TurnRuleValues>({
+    defaultValues: {
+      requestCountsAsTurn: shop?.requestCountsAsTurn,
+      appointmentCountsAsTurn: shop?.appointmentCountsAsTurn,
+      lateArrivalPolicy: shop?.lateArrivalPolicy,
+      maxConcurrentAutoBreaks: shop?.maxConcurrentAutoBreaks,
+    },
+  });
+  const {submit, formError, discardGuardProps} = useFormSubmit(form, {
+    send: updateShopRequest => updateShop({updateShopRequest}).unwrap(),
+    async onSuccess() {
+      await dispatch(refreshAccount());
+      showToast({kind: 'success', text: t('desk.rules.saved')});
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <>
+      <ScreenLayout
+        header={
+          <>
+            <ScreenHeader
+              title={t('desk.rules.title')}
+              onBack={navigation.goBack}
+            />
+            <ConnectionBanner />
+          </>
+        }
+        footer={
+          <>
+            <Notice message={formError} />
+            <ActionButton
+              label={t('common.save')}
+              isDisabled={!discardGuardProps.isDirty}
+              onPress={submit}
+            />
+          </>
+        }>
+        <TurnRuleFields control={form.control} />
+        <ServiceRulesSection />
+      </ScreenLayout>
+      <DiscardGuard {...discardGuardProps} />
+    </>
+  );
+};
+
+export default TurnRulesScreen;

@@ -1,0 +1,133 @@
+import Table2 from 'lucide-react-native/icons/table-2';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import type {Board} from '../../api/generatedApi';
+import QueryView from '../../components/QueryView';
+import {
+  EmptyMessage,
+  ListCard,
+  ScreenHeader,
+  ScreenLayout,
+  useSheetState,
+} from '../../components/ui';
+import {useBoardQuery} from '../../hooks/useBoardQuery';
+import {useFormatters} from '../../hooks/useFormatters';
+import {selectShop} from '../../redux/session/selectors';
+import {useAppSelector} from '../../redux/store';
+import {sizes} from '../../theme';
+import type {ScreenProps} from '../../types/navigation';
+import {useDependencies} from '../../utils/dependenciesContext';
+import {joinDetails} from '../../utils/text';
+import ActiveTurnsSection from '../shared/ActiveTurnsSection';
+import ConnectionBanner from '../shared/ConnectionBanner';
+import FinishedTurnSheet from '../shared/corrections/FinishedTurnSheet';
+import type {RecordedTurn} from '../shared/corrections/turnCorrections';
+import LiveChip from '../shared/LiveChip';
+import NextUpCard from '../shared/NextUpCard';
+import StaffClockInButton from '../shared/StaffClockInButton';
+import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
+import WaitlistSection from '../shared/waitlist/WaitlistSection';
+import LatestHistoryCard from './components/LatestHistoryCard';
+import TurnSheetRow from './components/TurnSheetRow';
+import {getSheetLayout, getSheetRows} from './turnSheet';
+
+const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const {keepAwake} = useDependencies();
+  const dimensions = useWindowDimensions();
+  const shopName = useAppSelector(state => selectShop(state)?.name);
+  const boardQuery = useBoardQuery();
+  const technicianSheet = useSheetState<string>();
+  const turnSheet = useSheetState<RecordedTurn>();
+  const board = boardQuery.currentData;
+  const isTablet = dimensions.width >= sizes.tabletWidth;
+  const layout = getSheetLayout(dimensions, isTablet);
+
+  useEffect(() => {
+    if (isTablet) {
+      return keepAwake.activate('turnSheet');
+    }
+  }, [isTablet, keepAwake]);
+
+  function renderSheet(shownBoard: Board) {
+    const rows = getSheetRows(shownBoard);
+    if (rows.length === 0) {
+      return (
+        <EmptyMessage
+          icon={Table2}
+          title={t('desk.sheet.emptyTitle')}
+          message={t('desk.sheet.emptyMessage')}>
+          <StaffClockInButton />
+        </EmptyMessage>
+      );
+    }
+    return (
+      <>
+        {!isTablet && <LatestHistoryCard />}
+        <ListCard>
+          {rows.map(row => (
+            <TurnSheetRow
+              key={row.record.membershipId}
+              row={row}
+              layout={layout}
+              onSelectTechnician={technicianSheet.open}
+              onSelectTurn={turnSheet.open}
+            />
+          ))}
+        </ListCard>
+        {isTablet && <LatestHistoryCard />}
+        <StaffClockInButton />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ScreenLayout
+        isWide={isTablet}
+        onRefresh={boardQuery.refetch}
+        header={
+          <>
+            <ScreenHeader
+              eyebrow={joinDetails(
+                isTablet && shopName,
+                board && formatDate(board.businessDate, 'short'),
+              )}
+              title={t('desk.sheet.title')}
+              onBack={navigation.goBack}
+              trailing={<LiveChip />}
+            />
+            <ConnectionBanner />
+          </>
+        }
+        aside={
+          isTablet &&
+          board && (
+            <>
+              <NextUpCard rotation={board.rotation} />
+              <WaitlistSection waitlist={board.waitlist} />
+              <ActiveTurnsSection turns={board.activeTurns} />
+            </>
+          )
+        }>
+        <QueryView query={boardQuery}>{renderSheet}</QueryView>
+      </ScreenLayout>
+      <TechnicianSheet
+        membershipId={technicianSheet.item}
+        isVisible={technicianSheet.isVisible}
+        onClose={technicianSheet.close}
+      />
+      {turnSheet.item && (
+        <FinishedTurnSheet
+          turn={turnSheet.item}
+          isVisible={turnSheet.isVisible}
+          onClose={turnSheet.close}
+        />
+      )}
+    </>
+  );
+};
+
+export default TurnSheetScreen;

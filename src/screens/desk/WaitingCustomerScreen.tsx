@@ -1,0 +1,151 @@
+import {FormProvider, useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  useAddWaitlistEntryMutation,
+  useUpdateWaitlistEntryMutation,
+} from '../../api/generatedApi';
+import DiscardGuard from '../../components/DiscardGuard';
+import {
+  ActionButton,
+  Notice,
+  ScreenHeader,
+  ScreenLayout,
+  Section,
+  useShowToast,
+} from '../../components/ui';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useIdempotencyKey} from '../../hooks/useIdempotencyKey';
+import {selectActiveServices} from '../../redux/board/selectors';
+import {useAppSelector} from '../../redux/store';
+import type {ScreenProps} from '../../types/navigation';
+import ConnectionBanner from '../shared/ConnectionBanner';
+import CustomerFields from '../shared/CustomerFields';
+import NoServicesMessage from '../shared/NoServicesMessage';
+import ServicePicker from '../shared/ServicePicker';
+import AssignCustomerButton from './components/AssignCustomerButton';
+import RemoveCustomerButton from './components/RemoveCustomerButton';
+import RequestedTechnicianField from './components/RequestedTechnicianField';
+import {buildWaitlistRequest, getWaitlistValues} from './waitlistValues';
+
+/** Adds a customer to the waitlist, or edits, assigns or removes the one in the route. */
+const WaitingCustomerScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'WaitingCustomer'>) => {
+  const {customer} = route.params;
+  const {t} = useTranslation();
+  const {formatTime} = useFormatters();
+  const showToast = useShowToast();
+  const idempotencyKey = useIdempotencyKey();
+  const [addEntry] = useAddWaitlistEntryMutation();
+  const [updateEntry] = useUpdateWaitlistEntryMutation();
+  const services = useAppSelector(selectActiveServices);
+
+  const form = useForm({defaultValues: getWaitlistValues(customer)});
+  const {field: serviceField, fieldState: serviceState} = useController({
+    control: form.control,
+    name: 'serviceId',
+    rules: {required: t('assign.chooseService')},
+  });
+
+  const {submit, formError, discardGuardProps} = useFormSubmit(form, {
+    send(values) {
+      const request = buildWaitlistRequest(values);
+      return customer
+        ? updateEntry({
+            id: customer.id,
+            updateWaitlistEntryRequest: request,
+          }).unwrap()
+        : addEntry({
+            'idempotency-key': idempotencyKey,
+            addWaitlistEntryRequest: request,
+          }).unwrap();
+    },
+    onSuccess() {
+      showToast({
+        kind: 'success',
+        text: t(customer ? 'desk.waitlist.saved' : 'assign.waitlisted'),
+      });
+      navigation.goBack();
+    },
+  });
+
+  function leaveWithoutPrompt() {
+    discardGuardProps.isSavedRef.current = true;
+    navigation.goBack();
+  }
+
+  const header = (
+    <>
+      <ScreenHeader
+        eyebrow={
+          customer &&
+          t('desk.waitlist.since', {time: formatTime(customer.createdAt)})
+        }
+        title={t(
+          customer ? 'desk.waitlist.editTitle' : 'desk.waitlist.addTitle',
+        )}
+        onBack={navigation.goBack}
+        trailing={
+          customer && (
+            <RemoveCustomerButton
+              customer={customer}
+              onRemoved={leaveWithoutPrompt}
+            />
+          )
+        }
+      />
+      <ConnectionBanner />
+    </>
+  );
+
+  if (services.length === 0) {
+    return (
+      <ScreenLayout header={header}>
+        <NoServicesMessage />
+      </ScreenLayout>
+    );
+  }
+  const requestedError = form.formState.errors.requestedId?.message;
+  return (
+    <FormProvider {...form}>
+      <ScreenLayout
+        header={header}
+        footer={
+          <>
+            <Notice
+              message={
+                serviceState.error?.message ?? requestedError ?? formError
+              }
+            />
+            {customer && !discardGuardProps.isDirty ? (
+              <AssignCustomerButton
+                customer={customer}
+                onAssigned={navigation.goBack}
+              />
+            ) : (
+              <ActionButton
+                label={t(customer ? 'common.save' : 'assign.addToWaitlist')}
+                onPress={submit}
+              />
+            )}
+          </>
+        }>
+        <Section title={t('assign.service')}>
+          <ServicePicker
+            services={services}
+            selectedId={serviceField.value}
+            onSelect={serviceField.onChange}
+          />
+        </Section>
+        <CustomerFields>
+          <RequestedTechnicianField />
+        </CustomerFields>
+      </ScreenLayout>
+      <DiscardGuard {...discardGuardProps} />
+    </FormProvider>
+  );
+};
+
+export default WaitingCustomerScreen;
