@@ -36,7 +36,7 @@ export const EXPORT_LABELS: Record<ExportLanguage, ExportLabels> = {
       workedHours: 'Số giờ làm',
       breakMin: 'Số phút nghỉ',
       shortBreakMin: 'Số phút nghỉ ngắn (tối đa 20 phút mỗi lần)',
-      turnCount: 'Số lượt',
+      turnCount: 'Số tua',
       isCorrected: 'Đã sửa',
       totalMin: 'Tổng số phút của thợ',
       totalHours: 'Tổng số giờ của thợ',
