@@ -13,11 +13,8 @@ export default {
     inviteCount_one: '{{count}} invited',
     inviteCount_other: '{{count}} invited',
     turnRules: 'Turn rules',
-    requestsCount: 'Requests count',
-    requestsAreFree: "Requests don't count",
-    start_at_zero: 'Everyone starts at 0',
-    start_at_minimum: 'Late arrivals start level',
-    timesheets: 'Timesheets',
+    requestsCount: 'Requests count as turns',
+    requestsAreFree: "Requests don't count as turns",
     timesheetsDetail: 'Hours, corrections and export',
     overdueShifts_one: '{{count}} shift is still open from an earlier day',
     overdueShifts_other: '{{count}} shifts are still open from an earlier day',
@@ -54,13 +51,14 @@ export default {
   zone: {
     title: 'Clock-in zone',
     noCenter:
-      'Staff can only clock in inside this circle. Set its centre below.',
+      'Staff can only clock in near the shop. Show Turnbloom where it is.',
     description: 'A circle of {{radiusM}} m around the shop',
     useLocation: 'Use my current location',
     coordinates: 'Coordinates',
     coordinatesHint:
       'Not at the shop? Press and hold it in a maps app, then copy the two numbers.',
-    readAs: 'Centre: {{lat}}° {{latHemisphere}}, {{lng}}° {{lngHemisphere}}',
+    readAs:
+      'Centre: {{latitude}}° {{latHemisphere}}, {{longitude}}° {{lngHemisphere}}',
     north: 'north',
     south: 'south',
     east: 'east',
@@ -98,6 +96,7 @@ export default {
       'After {{after}} of work, a {{length}} break starts as soon as the technician is free.',
     notWhole: 'Use a whole number.',
     outOfRange: 'Use {{minimum}} to {{maximum}}.',
+    wholeHours: '{{hours}} h',
   },
   timeZone: {
     title: 'Time zone',
@@ -132,7 +131,7 @@ export default {
     duration: 'Duration',
     weight: 'Turns it counts as',
     weightHint: {
-      none: "Doesn't count. The technician keeps their place in the rotation.",
+      none: "Doesn't count. The technician keeps the same position in the rotation.",
       half: 'Half a turn, for quick jobs. Two of these equal one turn.',
       one: 'One full turn, like most services.',
       oneAndHalf: 'A turn and a half, for bigger jobs.',
@@ -220,7 +219,7 @@ export default {
     all: 'Does every service',
     some: 'Does {{skillCount}} of {{serviceCount}} services',
     explanation:
-      'Tick what {{name}} does. For anything else, Assign proposes the next technician and {{name}} keeps the same place.',
+      'Tick what {{name}} does. For anything else, Assign proposes the next technician and {{name}} keeps the same position.',
   },
   invite: {
     section: 'Invite',
@@ -295,7 +294,7 @@ export default {
       detail: 'For someone who has left',
       title: 'Remove {{name}}?',
       message:
-        '{{name}} will be clocked out, signed out and taken off your staff. Past turns and hours are kept.',
+        '{{name}} will be taken off your staff and lose access to the shop. An open shift ends now. Past turns and hours are kept.',
       success: '{{name}} removed',
     },
     turnWarning: 'The turn that {{name}} has now will be cancelled.',

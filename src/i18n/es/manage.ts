@@ -17,9 +17,6 @@ export default {
     turnRules: 'Reglas de turnos',
     requestsCount: 'Las peticiones cuentan',
     requestsAreFree: 'Las peticiones no cuentan',
-    start_at_zero: 'Todos empiezan en 0',
-    start_at_minimum: 'Quien llega tarde empieza a la par',
-    timesheets: 'Registros de horas',
     timesheetsDetail: 'Horas, correcciones y exportación',
     overdueShifts_one: '{{count}} jornada de otro día sigue abierta',
     overdueShifts_other: '{{count}} jornadas de otro día siguen abiertas',
@@ -56,13 +53,14 @@ export default {
   zone: {
     title: 'Zona de entrada',
     noCenter:
-      'Solo se puede marcar entrada dentro de este círculo. Fija su centro abajo.',
+      'Solo se puede marcar entrada cerca del salón. Indica dónde está.',
     description: 'Un círculo de {{radiusM}} m alrededor del salón',
     useLocation: 'Usar mi ubicación actual',
     coordinates: 'Coordenadas',
     coordinatesHint:
       '¿No estás en el salón? Mantenlo pulsado en una app de mapas y copia los dos números.',
-    readAs: 'Centro: {{lat}}° {{latHemisphere}}, {{lng}}° {{lngHemisphere}}',
+    readAs:
+      'Centro: {{latitude}}° {{latHemisphere}}, {{longitude}}° {{lngHemisphere}}',
     north: 'norte',
     south: 'sur',
     east: 'este',
@@ -99,6 +97,7 @@ export default {
       'Tras {{after}} de trabajo, empieza un descanso de {{length}} en cuanto la persona queda libre.',
     notWhole: 'Usa un número entero.',
     outOfRange: 'Usa de {{minimum}} a {{maximum}}.',
+    wholeHours: '{{hours}} h',
   },
   timeZone: {
     title: 'Zona horaria',
@@ -295,7 +294,7 @@ export default {
       detail: 'Para quien ya no trabaja aquí',
       title: '¿Quitar a {{name}}?',
       message:
-        'Se marcará la salida de {{name}}, se cerrará su sesión y dejará tu personal. Sus turnos y horas se conservan.',
+        '{{name}} dejará tu personal y perderá el acceso al salón. Si tiene una jornada abierta, termina ahora. Sus turnos y horas se conservan.',
       success: 'Se quitó a {{name}}',
     },
     turnWarning: 'Se cancelará el turno actual de {{name}}.',

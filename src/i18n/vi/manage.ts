@@ -2,7 +2,7 @@ import type en from '../en/manage';
 
 export default {
   overview: {
-    clockedIn: 'Đang trong ca',
+    clockedIn: 'Trong ca',
     turnsToday: 'Tua hôm nay',
     waiting: 'Đang chờ',
   },
@@ -14,12 +14,9 @@ export default {
     staffCount_other: '{{count}} người',
     inviteCount_one: '{{count}} lời mời',
     inviteCount_other: '{{count}} lời mời',
-    turnRules: 'Luật chia tua',
-    requestsCount: 'Khách yêu cầu tính tua',
+    turnRules: 'Quy tắc tua',
+    requestsCount: 'Khách yêu cầu có tính tua',
     requestsAreFree: 'Khách yêu cầu không tính tua',
-    start_at_zero: 'Ai cũng bắt đầu từ 0',
-    start_at_minimum: 'Đến trễ tính bằng người ít nhất',
-    timesheets: 'Bảng công',
     timesheetsDetail: 'Giờ làm, chỉnh sửa và xuất tệp',
     overdueShifts_one: '{{count}} ca từ hôm trước chưa đóng',
     overdueShifts_other: '{{count}} ca từ hôm trước chưa đóng',
@@ -56,13 +53,14 @@ export default {
   zone: {
     title: 'Phạm vi vào ca',
     noCenter:
-      'Thợ chỉ vào ca được trong vòng tròn này. Hãy đặt tâm ở bên dưới.',
+      'Thợ chỉ vào ca được khi ở gần tiệm. Hãy cho Turnbloom biết vị trí tiệm.',
     description: 'Vòng tròn {{radiusM}} m quanh tiệm',
     useLocation: 'Dùng vị trí hiện tại',
     coordinates: 'Tọa độ',
     coordinatesHint:
       'Không ở tiệm? Nhấn giữ vị trí tiệm trong ứng dụng bản đồ rồi sao chép hai con số.',
-    readAs: 'Tâm: {{lat}}° {{latHemisphere}}, {{lng}}° {{lngHemisphere}}',
+    readAs:
+      'Tâm: {{latitude}}° {{latHemisphere}}, {{longitude}}° {{lngHemisphere}}',
     north: 'bắc',
     south: 'nam',
     east: 'đông',
@@ -99,6 +97,7 @@ export default {
       'Sau {{after}} làm việc, thợ được nghỉ {{length}} ngay khi rảnh tay.',
     notWhole: 'Hãy nhập số nguyên.',
     outOfRange: 'Hãy nhập từ {{minimum}} đến {{maximum}}.',
+    wholeHours: '{{hours}} giờ',
   },
   timeZone: {
     title: 'Múi giờ',
@@ -297,7 +296,7 @@ export default {
       detail: 'Cho người đã nghỉ việc',
       title: 'Xóa {{name}} khỏi tiệm?',
       message:
-        '{{name}} sẽ bị ra ca, đăng xuất và xóa khỏi danh sách nhân viên. Các tua và giờ làm cũ vẫn được giữ.',
+        '{{name}} sẽ bị xóa khỏi danh sách nhân viên và mất quyền vào tiệm. Ca đang mở sẽ kết thúc ngay. Các tua và giờ làm cũ vẫn được giữ.',
       success: 'Đã xóa {{name}}',
     },
     turnWarning: 'Tua hiện tại của {{name}} sẽ bị hủy.',

@@ -1,6 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {
   useCreateShopMutation,
   useUpdateShopMutation,
@@ -49,6 +50,15 @@ const ShopSetupScreen = ({navigation, route}: ScreenProps<'ShopSetup'>) => {
     }
   }, [chosenTimeZone, setValue]);
 
+  // The time zone is the last field, and has no input whose focus would reveal its error.
+  const scrollRef = useRef<ScrollView>(null);
+  const timeZoneError = form.formState.errors.timeZone;
+  useEffect(() => {
+    if (timeZoneError) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [timeZoneError]);
+
   async function saveShop(values: ShopFormValues) {
     const settings = convertToShopSettings(values);
     const request = shop
@@ -85,7 +95,8 @@ const ShopSetupScreen = ({navigation, route}: ScreenProps<'ShopSetup'>) => {
     <FormLayout
       title={t('manage.shop.title')}
       submitLabel={t(shop ? 'manage.shop.save' : 'manage.shop.create')}
-      submission={submission}>
+      submission={submission}
+      scrollRef={scrollRef}>
       {!shop && (
         <FormInput
           control={control}

@@ -10,13 +10,13 @@ import {
   Notice,
   Section,
 } from '../../../components/ui';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {spacing} from '../../../theme';
 import {
   parseDurationMin,
   parseWholeNumber,
   type ShopFormValues,
 } from '../shopForm';
+import {useFormatBreakRule} from '../useFormatBreakRule';
 
 const {breakAfterMin: AFTER_LIMITS, breakLengthMin: LENGTH_LIMITS} =
   limits.CreateShopRequest;
@@ -27,7 +27,7 @@ interface Props {
 
 const BreakRuleFields = ({control}: Props) => {
   const {t} = useTranslation();
-  const {formatDuration} = useFormatters();
+  const formatDuration = useFormatBreakRule();
   const [hours, minutes, length] = useWatch({
     control,
     name: ['breakAfterHours', 'breakAfterMinutes', 'breakLengthMin'],

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
+import type {ScrollView} from 'react-native';
 import DiscardGuard from '../../../components/DiscardGuard';
 import {
   ActionButton,
@@ -13,16 +14,24 @@ interface Props {
   title: string;
   submitLabel: string;
   submission: ReturnType<typeof useFormSubmit>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A form screen with a fixed submit button, which asks before it discards edits. */
-const FormLayout = ({title, submitLabel, submission, children}: Props) => {
+const FormLayout = ({
+  title,
+  submitLabel,
+  submission,
+  scrollRef,
+  children,
+}: Props) => {
   const navigation = useNavigation();
   const {submit, isSubmitting, formError, discardGuardProps} = submission;
 
   return (
     <ScreenLayout
+      scrollRef={scrollRef}
       header={<ScreenHeader title={title} onBack={navigation.goBack} />}
       footer={
         <>

@@ -7,8 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import type {Board, Membership, Shop} from '../../../api/generatedApi';
 import {IconTile, ListCard, ListRow} from '../../../components/ui';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../utils/text';
+import {useFormatBreakRule} from '../useFormatBreakRule';
 
 interface Props {
   shop: Shop;
@@ -19,7 +19,7 @@ interface Props {
 const ManageMenu = ({shop, board, staff = []}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDuration} = useFormatters();
+  const formatDuration = useFormatBreakRule();
   const serviceCount = board?.services.filter(({archived}) => !archived).length;
   const staffCount = staff.filter(({status}) => status === 'active').length;
   const inviteCount = staff.filter(({status}) => status === 'invited').length;
@@ -57,7 +57,7 @@ const ManageMenu = ({shop, board, staff = []}: Props) => {
               tone={overdueShiftCount ? 'warning' : 'brand'}
             />
           }
-          title={t('manage.menu.timesheets')}
+          title={t('timesheets.title')}
           detail={
             overdueShiftCount
               ? t('manage.menu.overdueShifts', {count: overdueShiftCount})
@@ -70,13 +70,10 @@ const ManageMenu = ({shop, board, staff = []}: Props) => {
         <ListRow
           leading={<IconTile icon={Scale} />}
           title={t('manage.menu.turnRules')}
-          detail={joinDetails(
-            t(
-              shop.requestCountsAsTurn
-                ? 'manage.menu.requestsCount'
-                : 'manage.menu.requestsAreFree',
-            ),
-            t(`manage.menu.${shop.lateArrivalPolicy}`),
+          detail={t(
+            shop.requestCountsAsTurn
+              ? 'manage.menu.requestsCount'
+              : 'manage.menu.requestsAreFree',
           )}
           onPress={() => navigation.navigate('TurnRules')}
         />

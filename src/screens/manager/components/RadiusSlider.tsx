@@ -6,6 +6,7 @@ import {AppText} from '../../../components/ui';
 import {colors, sizes} from '../../../theme';
 
 const STEP_M = 10;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const {minimum, maximum} = limits.CreateShopRequest.radiusM;
 
 interface Props {
@@ -17,6 +18,10 @@ const RadiusSlider = ({radiusM, onChange}: Props) => {
   const {t} = useTranslation();
   const valueText = t('manage.zone.meters', {meters: radiusM});
 
+  function stepRadius(changeM: number) {
+    onChange(Math.min(maximum, Math.max(minimum, radiusM + changeM)));
+  }
+
   return (
     <View>
       <View aria-hidden style={styles.labelRow}>
@@ -25,23 +30,34 @@ const RadiusSlider = ({radiusM, onChange}: Props) => {
           {valueText}
         </AppText>
       </View>
-      <Slider
+      {/* The native control announces a percentage, so this view speaks for it in metres. */}
+      <View
+        accessible
+        role="slider"
         aria-label={t('manage.zone.radius')}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
         aria-valuenow={radiusM}
         aria-valuetext={valueText}
-        value={radiusM}
-        minimumValue={minimum}
-        maximumValue={maximum}
-        step={STEP_M}
-        onValueChange={onChange}
-        tapToSeek
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.inputBorder}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({nativeEvent}) =>
+          stepRadius(nativeEvent.actionName === 'increment' ? STEP_M : -STEP_M)
+        }>
+        <View aria-hidden>
+          <Slider
+            value={radiusM}
+            minimumValue={minimum}
+            maximumValue={maximum}
+            step={STEP_M}
+            onValueChange={onChange}
+            tapToSeek
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.inputBorder}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 };

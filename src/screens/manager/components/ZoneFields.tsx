@@ -65,9 +65,9 @@ const ZoneFields = ({form: {control, setValue}}: Props) => {
 
   function describeCenter({lat, lng}: Coordinates) {
     return t('manage.zone.readAs', {
-      lat: Math.abs(lat).toFixed(4),
+      latitude: Math.abs(lat).toFixed(4),
       latHemisphere: t(lat < 0 ? 'manage.zone.south' : 'manage.zone.north'),
-      lng: Math.abs(lng).toFixed(4),
+      longitude: Math.abs(lng).toFixed(4),
       lngHemisphere: t(lng < 0 ? 'manage.zone.west' : 'manage.zone.east'),
     });
   }
