@@ -213,7 +213,7 @@ test('leaving after choosing another time zone asks first', async () => {
 test("the centre is read back in the manager's language", async () => {
   await renderManageTab({phoneState: {languageTags: ['vi-VN']}});
 
-  await press(/^Thiết lập tiệm Phạm vi/);
+  await press(/Phạm vi 150 m/);
 
   expect(
     screen.getByText('Tâm: 33.7456° bắc, 117.9547° tây'),
