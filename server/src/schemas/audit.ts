@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from './common.js';
 import {breakKindSchema} from './shift.js';
+import {ruleFields} from './shop.js';
 import {turnSourceSchema} from './turn.js';
 
 const customerDetails = {serviceName: z.string(), customerLabel: z.string()};
@@ -12,6 +13,11 @@ const turnDetails = {
   credit: z.number(),
 };
 
+export const changedRulesSchema = z.object(ruleFields).partial().meta({
+  id: 'ChangedRules',
+  description: 'The new values of the rules that changed.',
+});
+
 /** The changes that every member of the shop can read in the history. */
 export const sharedChangeSchema = z
   .discriminatedUnion('action', [
@@ -21,9 +27,9 @@ export const sharedChangeSchema = z
         'shift.closed',
         'break.ended',
         'skills.updated',
-        'rules.updated',
       ]),
     }),
+    z.object({action: z.literal('rules.updated'), rules: changedRulesSchema}),
     z.object({action: z.literal('break.started'), kind: breakKindSchema}),
     z.object({
       action: z.literal('turn.assigned'),

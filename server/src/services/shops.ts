@@ -1,11 +1,11 @@
 import type {Context} from '../context.js';
 import {loadShop, saveShop} from '../db/shops.js';
 import {getBusinessDay} from '../domain/time.js';
-import {
-  type CreateShopRequest,
-  ruleFields,
-  type Shop,
-  type UpdateShopRequest,
+import {changedRulesSchema} from '../schemas/audit.js';
+import type {
+  CreateShopRequest,
+  Shop,
+  UpdateShopRequest,
 } from '../schemas/shop.js';
 import {getChangedFields} from './changedFields.js';
 import {releaseUser} from './memberships.js';
@@ -69,11 +69,17 @@ export function updateShop(
     if (changedFields.length === 0) {
       return shop;
     }
-    const isRuleChange = changedFields.some(field => field in ruleFields);
+    // Parsing drops the fields that are not rules.
+    const rules = changedRulesSchema.parse(
+      Object.fromEntries(changedFields.map(field => [field, patch[field]])),
+    );
     events.push({
       actorId: actor.membershipId,
       membershipId: null,
-      change: {action: isRuleChange ? 'rules.updated' : 'shop.updated'},
+      change:
+        Object.keys(rules).length > 0
+          ? {action: 'rules.updated', rules}
+          : {action: 'shop.updated'},
     });
     return saveShop(db, shop.id, patch);
   });

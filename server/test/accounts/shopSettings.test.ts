@@ -13,6 +13,7 @@ import {
   createShop,
   createUser,
   getBoard,
+  getHistoryEntries,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
@@ -125,6 +126,17 @@ test.for([
   await requestShopUpdate(shop, patch).expect(200);
 
   expect(await listHistoryActions(shop)).toEqual(['rules.updated']);
+});
+
+test('the history names only the rules that changed', async ({shop}) => {
+  await requestShopUpdate(shop, {
+    name: 'Lotus Spa',
+    requestCountsAsTurn: false,
+    appointmentCountsAsTurn: true,
+  }).expect(200);
+
+  const [entry] = await getHistoryEntries(shop);
+  expect(entry.change.rules).toEqual({requestCountsAsTurn: false});
 });
 
 test('a new name with unchanged rules does not appear in the history', async ({

@@ -130,6 +130,25 @@ export default {
       reason: 'Reason: {{reason}}',
       requested: 'The customer asked for {{name}}.',
     },
+    rule: {
+      requestCountsAsTurn: {
+        on: 'Requests now count as turns.',
+        off: 'Requests no longer count as turns.',
+      },
+      appointmentCountsAsTurn: {
+        on: 'Appointments now count as turns.',
+        off: 'Appointments no longer count as turns.',
+      },
+      start_at_zero: 'Someone who comes in later now starts at zero.',
+      start_at_minimum:
+        'Someone who comes in later now starts level with the others.',
+      breakAfter: 'The automatic break now starts after {{duration}} of work.',
+      breakLength: 'A break now lasts {{duration}}.',
+      breakLimit_one: 'At most {{count}} person is on automatic break at once.',
+      breakLimit_other:
+        'At most {{count}} people are on automatic break at once.',
+      noBreakLimit: 'Any number of people can be on automatic break at once.',
+    },
   },
   staff: {
     openTurn: 'Open turn',

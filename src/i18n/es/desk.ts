@@ -130,6 +130,28 @@ export default {
       reason: 'Motivo: {{reason}}',
       requested: 'El cliente pidió a {{name}}.',
     },
+    rule: {
+      requestCountsAsTurn: {
+        on: 'Ahora los clientes que piden a alguien cuentan como turno.',
+        off: 'Los clientes que piden a alguien ya no cuentan como turno.',
+      },
+      appointmentCountsAsTurn: {
+        on: 'Ahora las citas cuentan como turno.',
+        off: 'Las citas ya no cuentan como turno.',
+      },
+      start_at_zero: 'Quien llega más tarde ahora empieza en cero.',
+      start_at_minimum:
+        'Quien llega más tarde ahora empieza a la par de los demás.',
+      breakAfter:
+        'El descanso automático ahora empieza tras {{duration}} de trabajo.',
+      breakLength: 'Un descanso ahora dura {{duration}}.',
+      breakLimit_one:
+        'Como máximo {{count}} persona está en descanso automático a la vez.',
+      breakLimit_other:
+        'Como máximo {{count}} personas están en descanso automático a la vez.',
+      noBreakLimit:
+        'No hay límite de personas en descanso automático a la vez.',
+    },
   },
   staff: {
     openTurn: 'Abrir turno',
@@ -224,7 +246,7 @@ export default {
     countingHint:
       'Los clientes sin cita siempre cuentan. Un cambio se aplica a los turnos asignados desde ahora.',
     requestCountsAsTurn: {
-      title: 'Las solicitudes cuentan',
+      title: 'Las peticiones cuentan',
       on: 'Si un cliente pide a alguien, esa persona usa su turno.',
       off: 'Si un cliente pide a alguien, es extra y no gasta turno.',
     },

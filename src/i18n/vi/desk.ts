@@ -129,6 +129,23 @@ export default {
       reason: 'Lý do: {{reason}}',
       requested: 'Khách yêu cầu {{name}}.',
     },
+    rule: {
+      requestCountsAsTurn: {
+        on: 'Từ giờ khách yêu cầu được tính tua.',
+        off: 'Từ giờ khách yêu cầu không tính tua.',
+      },
+      appointmentCountsAsTurn: {
+        on: 'Từ giờ khách hẹn được tính tua.',
+        off: 'Từ giờ khách hẹn không tính tua.',
+      },
+      start_at_zero: 'Từ giờ thợ vào sau bắt đầu từ số 0.',
+      start_at_minimum: 'Từ giờ thợ vào sau bắt đầu ngang với mọi người.',
+      breakAfter: 'Từ giờ nghỉ tự động bắt đầu sau {{duration}} làm việc.',
+      breakLength: 'Từ giờ mỗi lần nghỉ dài {{duration}}.',
+      breakLimit_one: 'Tối đa {{count}} người nghỉ tự động cùng lúc.',
+      breakLimit_other: 'Tối đa {{count}} người nghỉ tự động cùng lúc.',
+      noBreakLimit: 'Không giới hạn số người nghỉ tự động cùng lúc.',
+    },
   },
   staff: {
     openTurn: 'Mở tua',

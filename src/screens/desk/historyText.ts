@@ -1,9 +1,14 @@
 import type {TFunction} from 'i18next';
-import type {HistoryEntry, HistoryMember} from '../../api/generatedApi';
+import type {
+  ChangedRules,
+  HistoryEntry,
+  HistoryMember,
+} from '../../api/generatedApi';
 
 interface TextContext {
   t: TFunction;
   formatTurns: (credit: number) => string;
+  formatDuration: (totalMin: number) => string;
   shortNamesById: Map<string, string>;
 }
 
@@ -99,6 +104,37 @@ function getCreditNotes(
     : [t('desk.history.note.counts', {turns: formatTurns(credit)})];
 }
 
+function getRuleNotes(
+  rules: ChangedRules,
+  {t, formatDuration}: TextContext,
+): string[] {
+  const {
+    lateArrivalPolicy,
+    maxConcurrentAutoBreaks: breakLimit,
+    breakAfterMin,
+    breakLengthMin,
+  } = rules;
+  const countingNotes = (
+    ['requestCountsAsTurn', 'appointmentCountsAsTurn'] as const
+  )
+    .filter(rule => rule in rules)
+    .map(rule => t(`desk.history.rule.${rule}.${rules[rule] ? 'on' : 'off'}`));
+  return [
+    ...countingNotes,
+    lateArrivalPolicy && t(`desk.history.rule.${lateArrivalPolicy}`),
+    breakAfterMin &&
+      t('desk.history.rule.breakAfter', {
+        duration: formatDuration(breakAfterMin),
+      }),
+    breakLengthMin &&
+      t('desk.history.rule.breakLength', {
+        duration: formatDuration(breakLengthMin),
+      }),
+    breakLimit && t('desk.history.rule.breakLimit', {count: breakLimit}),
+    breakLimit === null && t('desk.history.rule.noBreakLimit'),
+  ].filter(note => typeof note === 'string');
+}
+
 function getNotes(
   {subject, overriddenMember, change}: HistoryEntry,
   context: TextContext,
@@ -142,6 +178,8 @@ function getNotes(
       return subject
         ? [t('desk.history.note.requested', {name: getName(subject, context)})]
         : [];
+    case 'rules.updated':
+      return getRuleNotes(change.rules, context);
     default:
       return [];
   }

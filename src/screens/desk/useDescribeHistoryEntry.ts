@@ -7,8 +7,13 @@ import {describeHistoryEntry} from './historyText';
 
 export function useDescribeHistoryEntry() {
   const {t} = useTranslation();
-  const {formatTurns} = useFormatters();
+  const {formatTurns, formatDuration} = useFormatters();
   const shortNamesById = useAppSelector(selectShortNamesById);
   return (entry: HistoryEntry) =>
-    describeHistoryEntry(entry, {t, formatTurns, shortNamesById});
+    describeHistoryEntry(entry, {
+      t,
+      formatTurns,
+      formatDuration,
+      shortNamesById,
+    });
 }
