@@ -1,4 +1,4 @@
-import {FormProvider, useController, useForm} from 'react-hook-form';
+import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   useAddWaitlistEntryMutation,
@@ -48,6 +48,7 @@ const WaitingCustomerScreen = ({
     name: 'serviceId',
     rules: {required: t('assign.chooseService')},
   });
+  const source = useWatch({control: form.control, name: 'source'});
 
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
     send(values) {
@@ -107,7 +108,10 @@ const WaitingCustomerScreen = ({
       </ScreenLayout>
     );
   }
-  const requestedError = form.formState.errors.requestedId?.message;
+  const requestedError =
+    source === 'customer_request'
+      ? form.formState.errors.requestedId?.message
+      : undefined;
   return (
     <FormProvider {...form}>
       <ScreenLayout

@@ -6,7 +6,9 @@ import type {
 } from '../../api/generatedApi';
 import {sizes} from '../../theme';
 
-const MIN_CELL_WIDTH = 110;
+const MIN_CELL_WIDTH = 100;
+/** A tablet has room to show most service names whole. */
+const MIN_INLINE_CELL_WIDTH = 120;
 /** The page margins and the paddings of the card and its rows. */
 const MARGINS_WIDTH = 56;
 /** With fewer cells beside a name, the cells go below it. */
@@ -57,10 +59,12 @@ export function getSheetLayout(
     ? width - sizes.asideWidth
     : Math.min(width, sizes.maxContentWidth);
   const rowWidth = columnWidth - MARGINS_WIDTH;
-  const countColumns = (availableWidth: number) =>
-    Math.floor(availableWidth / (MIN_CELL_WIDTH * fontScale));
-  const inlineColumnCount = countColumns(rowWidth - NAME_COLUMN_WIDTH);
-  return inlineColumnCount >= MIN_INLINE_COLUMN_COUNT
-    ? {isInline: true, columnCount: inlineColumnCount}
-    : {isInline: false, columnCount: Math.max(1, countColumns(rowWidth))};
+  const inlineColumnCount = Math.floor(
+    (rowWidth - NAME_COLUMN_WIDTH) / (MIN_INLINE_CELL_WIDTH * fontScale),
+  );
+  if (inlineColumnCount >= MIN_INLINE_COLUMN_COUNT) {
+    return {isInline: true, columnCount: inlineColumnCount};
+  }
+  const columnCount = Math.floor(rowWidth / (MIN_CELL_WIDTH * fontScale));
+  return {isInline: false, columnCount: Math.max(1, columnCount)};
 }

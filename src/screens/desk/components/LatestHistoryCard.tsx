@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useGetHistoryQuery} from '../../../api/generatedApi';
 import {AppText, Card, Touchable} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {colors, sizes, spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
@@ -13,6 +14,7 @@ import {useDescribeHistoryEntry} from '../useDescribeHistoryEntry';
 const LatestHistoryCard = () => {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const describeEntry = useDescribeHistoryEntry();
   const {currentData: history} = useLiveQuery(useGetHistoryQuery({limit: 1}));
@@ -21,9 +23,11 @@ const LatestHistoryCard = () => {
   return (
     <Touchable onPress={() => navigation.navigate('History')}>
       <Card style={styles.card}>
-        <View>
-          <HistoryIcon color={colors.textSecondary} size={sizes.icon} />
-        </View>
+        {!isNarrow && (
+          <View>
+            <HistoryIcon color={colors.textSecondary} size={sizes.icon} />
+          </View>
+        )}
         <AppText variant="secondary" style={styles.text}>
           {entry
             ? joinDetails(formatTime(entry.at), describeEntry(entry).sentence)

@@ -77,9 +77,8 @@ const styles = StyleSheet.create({
   bar: {width: spacing.xs},
   text: {
     flex: 1,
-    justifyContent: 'center',
     paddingHorizontal: spacing.xs + spacing.xxs,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   line: {
     flexDirection: 'row',

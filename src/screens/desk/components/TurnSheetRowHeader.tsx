@@ -49,7 +49,7 @@ const TurnSheetRowHeader = ({
       <View
         style={[
           styles.name,
-          isInline ? styles.stackedName : styles.singleLineName,
+          isInline ? styles.stackedName : styles.wrappingName,
         ]}>
         <AppText variant="row" numberOfLines={1} style={styles.displayName}>
           {record.displayName}
@@ -72,12 +72,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   inlineHeader: {width: NAME_COLUMN_WIDTH},
   position: {flexShrink: 0, minWidth: spacing.xxl},
   name: {flex: 1, columnGap: spacing.sm, rowGap: spacing.xs},
   stackedName: {alignItems: 'flex-start'},
-  singleLineName: {flexDirection: 'row', alignItems: 'center'},
+  wrappingName: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   displayName: {maxWidth: '100%'},
   credit: {flexShrink: 0, minWidth: sizes.touchTarget - spacing.xs},
   trailingCredit: {textAlign: 'right'},
