@@ -29,24 +29,18 @@ test('a salon goes from no account to a finished turn through the screens alone'
     await getButton(ownerPage, 'Create shop').click();
   });
 
-  await test.step('she follows the checklist', async () => {
-    await openTab(ownerPage, 'Manage');
-    await getButton(ownerPage, /Add your services/)
-      .last()
-      .click();
+  await test.step('she follows the checklist on her Board', async () => {
+    await getButton(ownerPage, /Add your services/).click();
     await getButton(ownerPage, 'Add these services').click();
     await expect(getButton(ownerPage, /Gel Manicure/)).toBeVisible();
     await getButton(ownerPage, 'Back').click();
-    await getButton(ownerPage, /Add your technicians/)
-      .last()
-      .click();
+    await getButton(ownerPage, /Add your technicians/).click();
     await ownerPage.getByRole('textbox', {name: 'Name'}).fill('Mai Nguyễn');
     await ownerPage.getByRole('textbox', {name: 'Email'}).fill(technicianEmail);
     await getButton(ownerPage, 'Get invite code').click();
     await getButton(ownerPage, 'Share code').click();
     await getButton(getSheet(ownerPage), 'Done').click();
     await getButton(ownerPage, 'Back').click();
-    await openTab(ownerPage, 'Board');
   });
 
   await test.step('the technician pastes the shared message and clocks in', async () => {
