@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {assignFromBoard, getRotationRow} from './support/board.js';
 import {expect, test} from './support/fixtures.js';
 import {getButton, getPhoneState, getSheet, openTab} from './support/phone.js';
@@ -12,15 +11,15 @@ async function createAccount(page, email) {
   await getButton(page, 'Create account').click();
 }
 
-test('a salon goes from no account to a finished turn through the screens alone', async ({
+test('a salon goes from an empty database to a finished turn through the screens alone', async ({
   openPhone,
 }) => {
-  const technicianEmail = `${randomUUID()}@example.com`;
+  const technicianEmail = 'mai@example.com';
   const ownerPage = await openPhone();
   const technicianPage = await openPhone();
 
   await test.step('the owner creates the shop', async () => {
-    await createAccount(ownerPage, `${randomUUID()}@example.com`);
+    await createAccount(ownerPage, 'grace@example.com');
     await getButton(ownerPage, /Set up my own shop/).click();
     await ownerPage.getByLabel('Your name').fill('Grace Tran');
     await ownerPage.getByLabel('Shop name').fill('Lotus Nails');

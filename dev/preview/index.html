@@ -43,6 +43,10 @@
         position: relative;
         flex-shrink: 0;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       .gradient {
         position: absolute;
         inset: 0;

@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {test as baseTest, expect} from '@playwright/test';
 import {seedDemoSalon} from '../../server/dev/demoSalon/index.js';
+import {ManualClock} from '../../server/dev/manualClock.js';
 import {startTestServer} from '../../server/dev/testServer.js';
 import {createSession} from '../../server/src/services/sessions.js';
 import {createClient, createShop} from '../../server/test/support/builders.js';
@@ -25,20 +26,12 @@ async function signInDemoMember(server, membershipId) {
 }
 
 export const test = baseTest.extend({
-  workerServer: [
-    async ({}, provide) => {
-      const server = await startTestServer({
-        staticDirectory: PREVIEW_DIRECTORY,
-      });
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker'},
-  ],
-
-  server: async ({workerServer}, provide) => {
-    workerServer.clock.set(START_TIME);
-    await provide(workerServer);
+  /** The real server, with an empty database of its own. */
+  server: async ({}, provide) => {
+    const server = await startTestServer({staticDirectory: PREVIEW_DIRECTORY});
+    server.clock.set(START_TIME);
+    await provide(server);
+    await server.stop();
   },
 
   /** A new shop with one manager and one service, for the builders in `server/test/support`. */
@@ -46,7 +39,11 @@ export const test = baseTest.extend({
 
   /** The demo salon, in the shape of `shop`. `signIn('mai')` returns a member. */
   demo: async ({server}, provide) => {
-    const salon = await seedDemoSalon(server.context);
+    // While the server's clock is a day behind, its deadline job leaves the partly seeded day alone.
+    server.clock.advanceMinutes(-24 * 60);
+    const clock = new ManualClock(START_TIME);
+    const salon = await seedDemoSalon({...server.context, clock});
+    server.clock.set(START_TIME);
     const signIn = key => signInDemoMember(server, salon.membershipIds[key]);
     await provide({
       ...salon,
