@@ -150,3 +150,19 @@ test('screens: 30 rows, 12 turns in a row and the longest names', async ({
   await expect(page.getByTestId('turn-sheet-row')).toHaveCount(30);
   await inspectScreen(page, 'desk-long-sheet');
 });
+
+test('screens: an empty Board and a shift left open overnight', async ({
+  shop,
+  openPhone,
+}) => {
+  const page = await openPhone(shop.manager);
+  await expect(page.getByText('No one clocked in yet')).toBeVisible();
+  await inspectScreen(page, 'desk-empty-board');
+
+  await clockInTechnicians(shop, ['Ana']);
+  shop.server.clock.advanceMinutes(18 * 60);
+  await page.reload();
+  await getRotationRow(page, 'Ana').click();
+  await expect(getButton(page, 'Close shift')).toBeVisible();
+  await inspectScreen(page, 'desk-earlier-shift');
+});

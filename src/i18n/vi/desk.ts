@@ -8,7 +8,7 @@ export default {
     customer: 'Khách',
     waited: 'đã chờ {{duration}}',
     justArrived: 'vừa đến',
-    wants: 'chờ {{name}}',
+    wants: 'yêu cầu {{name}}',
     goesTo: 'cho {{name}}',
     nextFor: '{{name}} đang rảnh',
     estimate: '~{{duration}}',

@@ -15,6 +15,7 @@ import {
   useSheetState,
 } from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {selectBoard, selectOwnEntry} from '../../redux/board/selectors';
 import {refreshBoard} from '../../redux/board/thunks';
 import {selectIsManager, selectShop} from '../../redux/session/selectors';
@@ -36,6 +37,7 @@ import WaitingCountLine from './components/WaitingCountLine';
 const BoardScreen = () => {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const shopName = useAppSelector(state => selectShop(state)?.name);
@@ -101,7 +103,10 @@ const BoardScreen = () => {
         header={
           <>
             <ScreenHeader
-              eyebrow={joinDetails(shopName, date && formatDate(date, 'short'))}
+              eyebrow={joinDetails(
+                !isNarrow && shopName,
+                date && formatDate(date, 'short'),
+              )}
               title={t('common.tabs.Board')}
               trailing={
                 <>

@@ -1,6 +1,7 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {type Membership, useListStaffQuery} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
 import {
@@ -36,6 +37,15 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
     ownId,
     ...rotation.map(entry => entry.membershipId),
   ]);
+
+  // The explanation of a failure is above the list, which can be long.
+  const scrollRef = useRef<ScrollView>(null);
+  const hasFailed = !!(problemProps.problem ?? problemProps.error);
+  useEffect(() => {
+    if (hasFailed) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [hasFailed]);
 
   function renderRow({id, displayName, hasAccount}: Membership) {
     const entry = rotation.find(({membershipId}) => membershipId === id);
@@ -100,6 +110,7 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
 
   return (
     <ScreenLayout
+      scrollRef={scrollRef}
       onRefresh={staffQuery.refetch}
       header={
         <>
@@ -108,9 +119,9 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
             onBack={navigation.goBack}
           />
           <ConnectionBanner />
-          <StaffClockInProblem {...problemProps} />
         </>
       }>
+      <StaffClockInProblem {...problemProps} />
       <QueryView query={staffQuery}>{renderStaff}</QueryView>
     </ScreenLayout>
   );

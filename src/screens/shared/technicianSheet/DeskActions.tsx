@@ -98,17 +98,22 @@ const DeskActions = ({membershipId, entry, onClockOut, onLeave}: Props) => {
         adjust,
       ];
     }
-    const endShift = isCarriedOver
-      ? createLink(t('desk.staff.closeShift'), () =>
-          navigation.navigate('ShiftEditor', {shiftId: entry.shiftId}),
-        )
-      : {
-          label: t('desk.staff.clockOut'),
-          onPress: () => onClockOut(membershipId),
-        };
-    return entry.openBreak
-      ? [endBreak, adjust, endShift]
-      : [assign, adjust, startBreak, endShift];
+    const statusActions = entry.openBreak
+      ? [endBreak, adjust]
+      : [assign, adjust, startBreak];
+    if (isCarriedOver) {
+      const closeShift = createLink(t('desk.staff.closeShift'), () =>
+        navigation.navigate('ShiftEditor', {shiftId: entry.shiftId}),
+      );
+      return [closeShift, ...statusActions];
+    }
+    return [
+      ...statusActions,
+      {
+        label: t('desk.staff.clockOut'),
+        onPress: () => onClockOut(membershipId),
+      },
+    ];
   }
 
   return (

@@ -29,7 +29,8 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   const isManager = useAppSelector(selectIsManager);
-  const rotation = useAppSelector(selectBoard)?.rotation ?? [];
+  const board = useAppSelector(selectBoard);
+  const rotation = board?.rotation ?? [];
   const record = useAppSelector(state => selectTurnRecord(state, membershipId));
   const entry = rotation.find(item => item.membershipId === membershipId);
   const turnSheet = useSheetState<RecordedTurn>();
@@ -72,8 +73,9 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
           />
         )}
         {entry && <PositionExplanation entry={entry} rotation={rotation} />}
-        {record && (
+        {board && record && (
           <TurnLedger
+            date={board.businessDate}
             record={record}
             onSelectTurn={isManager ? turnSheet.open : undefined}
           />

@@ -17,14 +17,16 @@ import {getLedgerLines, type LedgerLine} from '../ledger';
 
 interface Props {
   record: TurnRecord;
+  /** The board's business date. */
+  date: string;
   /** Makes each finished turn a button. */
   onSelectTurn?: (turn: RecordedTurn) => void;
 }
 
 /** Every turn and adjustment that adds up to the technician's count. */
-const TurnLedger = ({record, onSelectTurn}: Props) => {
+const TurnLedger = ({record, date, onSelectTurn}: Props) => {
   const {t} = useTranslation();
-  const {formatTime, formatTurns} = useFormatters();
+  const {formatTime, formatTimeRange, formatTurns} = useFormatters();
   const {getService} = useBoardLookups();
   const lines = getLedgerLines(record);
 
@@ -52,7 +54,7 @@ const TurnLedger = ({record, onSelectTurn}: Props) => {
         leading={<ColorDot color={getServiceColor(service.colorHex).hex} />}
         title={service.name}
         detail={joinDetails(
-          formatTime(at),
+          formatTimeRange(turn.startedAt, turn.endedAt, date),
           turn.customerLabel,
           turn.source !== 'walk_in' && t(`common.source.${turn.source}`),
         )}
