@@ -42,7 +42,6 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
 
   return (
     <>
-      {' '}
       <ModalSheet
         isVisible={isVisible && record !== undefined}
         title={record?.displayName ?? ''}
