@@ -3,8 +3,8 @@ import {ScreenHeader, ScreenLayout} from '../../components/ui';
 import {selectBoard} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
-import NoServicesMessage from '../shared/NoServicesMessage';
+import NoServicesMessage from '../shared/assignment/NoServicesMessage';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import AssignForm from './components/AssignForm';
 
 const AssignScreen = ({navigation, route}: ScreenProps<'Assign'>) => {

@@ -25,10 +25,10 @@ import {useAppDispatch, useAppSelector} from '../../redux/store';
 import {colors, spacing} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import {extractCode} from '../../utils/codes';
+import AccountActions from './components/AccountActions';
 import CodeInput from './components/CodeInput';
 import FormCard from './components/FormCard';
 import FormIntro from './components/FormIntro';
-import LeaveActions from './components/LeaveActions';
 
 const NoShopScreen = ({navigation}: ScreenProps<'NoShop'>) => {
   const {t} = useTranslation();
@@ -91,7 +91,7 @@ const NoShopScreen = ({navigation}: ScreenProps<'NoShop'>) => {
           onPress={() => navigation.navigate('ShopSetup')}
         />
       </ListCard>
-      <LeaveActions />
+      <AccountActions />
     </ScreenLayout>
   );
 };

@@ -12,7 +12,7 @@ import {useOnForeground} from '../../hooks/useOnForeground';
 import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
-import LeaveActions from './components/LeaveActions';
+import AccountActions from './components/AccountActions';
 
 const ShopInactiveScreen = () => {
   const {t} = useTranslation();
@@ -42,7 +42,7 @@ const ShopInactiveScreen = () => {
           onPress={() => getAccount()}
         />
       </EmptyMessage>
-      <LeaveActions />
+      <AccountActions />
     </ScreenLayout>
   );
 };

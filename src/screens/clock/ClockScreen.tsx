@@ -7,7 +7,7 @@ import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {selectOwnEntry} from '../../redux/board/selectors';
 import {selectShop} from '../../redux/session/selectors';
 import {useAppSelector} from '../../redux/store';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import ClockInPanel from './components/ClockInPanel';
 import OpenShiftPanel from './components/OpenShiftPanel';
 import {findOpenShift} from './openShift';

@@ -24,7 +24,7 @@ import {formatSignedCredit} from '../../i18n/formatters';
 import {selectTurnRecord} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import ChoiceChips from './components/ChoiceChips';
 import CreditPreviewCard from './components/CreditPreviewCard';
 

@@ -14,7 +14,7 @@ import {
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import HistoryRow from './components/HistoryRow';
 
 const PAGE_SIZE = 100;

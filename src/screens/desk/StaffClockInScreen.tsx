@@ -20,10 +20,10 @@ import {selectBoard} from '../../redux/board/selectors';
 import {selectMembershipId} from '../../redux/session/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
-import RotationChip from '../shared/RotationChip';
-import StaffClockInProblem from '../shared/StaffClockInProblem';
-import {useStaffClockIn} from '../shared/useStaffClockIn';
+import ClockInProblem from '../shared/clockIn/ClockInProblem';
+import {useStaffClockIn} from '../shared/clockIn/useStaffClockIn';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
+import RotationChip from '../shared/rotation/RotationChip';
 
 const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
   const {t} = useTranslation();
@@ -121,7 +121,7 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
           <ConnectionBanner />
         </>
       }>
-      <StaffClockInProblem {...problemProps} />
+      <ClockInProblem {...problemProps} />
       <QueryView query={staffQuery}>{renderStaff}</QueryView>
     </ScreenLayout>
   );

@@ -14,7 +14,7 @@ import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import ServiceRulesSection from './components/ServiceRulesSection';
 import TurnRuleFields, {type TurnRuleValues} from './components/TurnRuleFields';
 

@@ -2,7 +2,7 @@ import type {
   AddWaitlistEntryRequest,
   WaitlistEntry,
 } from '../../api/generatedApi';
-import type {CustomerValues} from '../shared/CustomerFields';
+import type {CustomerValues} from '../shared/assignment/CustomerFields';
 
 export interface WaitlistValues extends CustomerValues {
   serviceId: string;

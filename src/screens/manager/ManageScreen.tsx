@@ -7,7 +7,7 @@ import {refreshBoard} from '../../redux/board/thunks';
 import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import SetupChecklist from '../shared/SetupChecklist';
 import ManageMenu from './components/ManageMenu';
 import ShopOverviewCard from './components/ShopOverviewCard';

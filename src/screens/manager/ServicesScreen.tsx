@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import {useBoardQuery} from '../../hooks/useBoardQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import ServiceRow from './components/ServiceRow';
 import StarterServices from './components/StarterServices';
 

@@ -5,7 +5,7 @@ import QueryView from '../../components/QueryView';
 import {EmptyMessage, ScreenHeader, ScreenLayout} from '../../components/ui';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import AccessSection from './components/AccessSection';
 import InviteSection from './components/InviteSection';
 import StaffProfile from './components/StaffProfile';

@@ -16,7 +16,7 @@ import {
 } from '../../components/ui';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import InviteCodeSheet from './components/InviteCodeSheet';
 import StaffRow from './components/StaffRow';
 

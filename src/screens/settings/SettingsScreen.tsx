@@ -13,7 +13,7 @@ import {
 } from '../../components/ui';
 import {colors} from '../../theme';
 import {useDependencies} from '../../utils/dependenciesContext';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import AlertsSection from './components/AlertsSection';
 import LanguageRow from './components/LanguageRow';
 import ProfileCard from './components/ProfileCard';

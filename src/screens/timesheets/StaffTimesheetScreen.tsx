@@ -17,7 +17,7 @@ import {
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import ShiftCard from './components/ShiftCard';
 import TotalsCard from './components/TotalsCard';
 import {useShopCalendar} from './useShopCalendar';

@@ -14,7 +14,7 @@ import {
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
 import {addDays} from '../../utils/time';
-import ConnectionBanner from '../shared/ConnectionBanner';
+import ConnectionBanner from '../shared/live/ConnectionBanner';
 import RangeFields from './components/RangeFields';
 import TimesheetSummary from './components/TimesheetSummary';
 import {type DateRange, findRangeProblem, getWeek} from './dateRange';

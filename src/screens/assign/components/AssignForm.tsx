@@ -20,8 +20,10 @@ import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useIdempotencyKey} from '../../../hooks/useIdempotencyKey';
 import {isAvailable} from '../../../utils/rotation';
-import CustomerFields, {type CustomerValues} from '../../shared/CustomerFields';
-import ServicePicker from '../../shared/ServicePicker';
+import CustomerFields, {
+  type CustomerValues,
+} from '../../shared/assignment/CustomerFields';
+import ServicePicker from '../../shared/assignment/ServicePicker';
 import {getTechnicianSelection} from '../technicianSelection';
 import TechnicianSection from './TechnicianSection';
 

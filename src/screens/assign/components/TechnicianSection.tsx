@@ -6,7 +6,7 @@ import {ListCard, Notice, Section} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {isAvailable} from '../../../utils/rotation';
-import TechnicianChoice from '../../shared/TechnicianChoice';
+import TechnicianChoice from '../../shared/assignment/TechnicianChoice';
 import type {TechnicianSelection} from '../technicianSelection';
 
 interface Props {

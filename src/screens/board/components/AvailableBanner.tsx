@@ -6,9 +6,9 @@ import {colors} from '../../../theme';
 import {isNext} from '../../../utils/rotation';
 import {joinDetails} from '../../../utils/text';
 import {getMinutesSince} from '../../../utils/time';
-import BannerContent from '../../shared/BannerContent';
-import LiveText from '../../shared/LiveText';
-import {usePositionTexts} from '../../shared/usePositionTexts';
+import LiveText from '../../shared/live/LiveText';
+import BannerContent from '../../shared/rotation/BannerContent';
+import {usePositionTexts} from '../../shared/rotation/usePositionTexts';
 
 interface Props {
   entry: RotationEntry;

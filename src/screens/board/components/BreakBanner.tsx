@@ -5,12 +5,12 @@ import {
   useEndBreakMutation,
 } from '../../../api/generatedApi';
 import {ActionButton, AppText, GradientCard} from '../../../components/ui';
+import {useIsSettled} from '../../../hooks/useIsSettled';
 import {useRunAction} from '../../../hooks/useRunAction';
 import {colors} from '../../../theme';
 import {formatStopwatch} from '../../../utils/time';
-import BannerContent from '../../shared/BannerContent';
-import LiveText from '../../shared/LiveText';
-import {useIsSettled} from '../../shared/useIsSettled';
+import LiveText from '../../shared/live/LiveText';
+import BannerContent from '../../shared/rotation/BannerContent';
 
 interface Props {
   entry: RotationEntry;

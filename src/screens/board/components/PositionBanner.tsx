@@ -6,7 +6,7 @@ import {ActionButton, AppText, GradientCard} from '../../../components/ui';
 import {selectOwnEntry, selectOwnTurn} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {colors} from '../../../theme';
-import BannerContent from '../../shared/BannerContent';
+import BannerContent from '../../shared/rotation/BannerContent';
 import AvailableBanner from './AvailableBanner';
 import BreakBanner from './BreakBanner';
 import TurnBanner from './TurnBanner';

@@ -5,7 +5,7 @@ import {Card} from '../../../components/ui';
 import {sizes, spacing} from '../../../theme';
 import {useDependencies} from '../../../utils/dependenciesContext';
 import {isAvailable} from '../../../utils/rotation';
-import {useMoveTechnician} from '../../shared/useMoveTechnician';
+import {useMoveTechnician} from '../../shared/rotation/useMoveTechnician';
 import MovableRow from './MovableRow';
 import RotationRow from './RotationRow';
 

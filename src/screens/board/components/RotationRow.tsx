@@ -9,8 +9,8 @@ import {selectMembershipId} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {colors, radii, sizes, spacing, tones} from '../../../theme';
 import {isAvailable, isNext} from '../../../utils/rotation';
-import RotationChip from '../../shared/RotationChip';
-import {useCarryOverLabel} from '../../shared/useCarryOverLabel';
+import RotationChip from '../../shared/rotation/RotationChip';
+import {useCarryOverLabel} from '../../shared/rotation/useCarryOverLabel';
 import TurnMarks from './TurnMarks';
 
 interface Props {

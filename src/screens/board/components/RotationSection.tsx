@@ -7,7 +7,7 @@ import {selectIsManager} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {isAvailable} from '../../../utils/rotation';
 import {joinDetails} from '../../../utils/text';
-import FreeFirstText from '../../shared/FreeFirstText';
+import FreeFirstText from '../../shared/rotation/FreeFirstText';
 import RotationList from './RotationList';
 
 const STATUSES = ['available', 'busy', 'on_break'] as const;

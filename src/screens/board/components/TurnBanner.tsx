@@ -10,8 +10,8 @@ import {useAppDispatch} from '../../../redux/store';
 import {colors} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
 import {formatStopwatch} from '../../../utils/time';
-import BannerContent from '../../shared/BannerContent';
-import LiveText from '../../shared/LiveText';
+import LiveText from '../../shared/live/LiveText';
+import BannerContent from '../../shared/rotation/BannerContent';
 import TurnButton from './TurnButton';
 
 interface Props {

@@ -8,8 +8,8 @@ import {
 } from '../../../api/generatedApi';
 import {ActionButton} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
+import {useIsSettled} from '../../../hooks/useIsSettled';
 import {useRunAction} from '../../../hooks/useRunAction';
-import {useIsSettled} from '../../shared/useIsSettled';
 
 interface Props {
   turn: Turn;

@@ -11,9 +11,9 @@ import {
 import {selectShop} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {spacing} from '../../../theme';
-import LocationProblemCard from '../../shared/LocationProblemCard';
+import ClockInErrorCard from '../../shared/clockIn/ClockInErrorCard';
+import LocationProblemCard from '../../shared/clockIn/LocationProblemCard';
 import ClockInButton from './ClockInButton';
-import ClockInErrorCard from './ClockInErrorCard';
 
 interface Props {
   workedTodayMin: number;

@@ -5,7 +5,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useServerNow} from '../../../hooks/useServerNow';
 import {colors, radii, spacing} from '../../../theme';
 import {getWorkTotals} from '../../../utils/workedTime';
-import WorkTotalsRow from '../../shared/WorkTotalsRow';
+import WorkTotalsRow from '../../shared/shifts/WorkTotalsRow';
 import type {OpenShift} from '../openShift';
 
 interface Props {

@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, Section, Skeleton} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
-import ShiftEventList from '../../shared/ShiftEventList';
-import {getShiftEvents} from '../../shared/shiftEvents';
+import ShiftEventList from '../../shared/shifts/ShiftEventList';
+import {getShiftEvents} from '../../shared/shifts/shiftEvents';
 import type {OpenShift} from '../openShift';
 
 /** A longer list would push Clock Out off the screen at the end of the day. */

@@ -6,7 +6,7 @@ import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {selectBoard} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {isAvailable} from '../../../utils/rotation';
-import TechnicianPickerSheet from '../../shared/TechnicianPickerSheet';
+import TechnicianPickerSheet from '../../shared/assignment/TechnicianPickerSheet';
 import {useAssignWaitingCustomer} from '../../shared/waitlist/useAssignWaitingCustomer';
 
 interface Props {

@@ -13,7 +13,7 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../redux/store';
 import {colors, getServiceColor, radii, spacing, tones} from '../../../theme';
 import type {RecordedTurn} from '../../shared/corrections/turnCorrections';
-import {getLedgerLines} from '../../shared/ledger';
+import {getLedgerLines} from '../../shared/technicianSheet/ledger';
 import type {SheetLayout, SheetRow} from '../turnSheet';
 import TurnSheetCell from './TurnSheetCell';
 import TurnSheetRowHeader from './TurnSheetRowHeader';

@@ -5,7 +5,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {formatCredit} from '../../../i18n/formatters';
 import {colors, sizes, spacing} from '../../../theme';
 import {isNext} from '../../../utils/rotation';
-import RotationChip from '../../shared/RotationChip';
+import RotationChip from '../../shared/rotation/RotationChip';
 import {NAME_COLUMN_WIDTH, type SheetRow} from '../turnSheet';
 
 interface Props {

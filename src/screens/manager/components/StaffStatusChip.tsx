@@ -3,7 +3,7 @@ import type {Membership} from '../../../api/generatedApi';
 import {StatusChip} from '../../../components/ui';
 import {selectBoard} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
-import RotationChip from '../../shared/RotationChip';
+import RotationChip from '../../shared/rotation/RotationChip';
 import {useIsInviteExpired} from '../useIsInviteExpired';
 
 interface Props {

@@ -17,7 +17,7 @@ import {
 } from '../../../hooks/useLocationFix';
 import {spacing} from '../../../theme';
 import type {Coordinates} from '../../../types/location';
-import LocationProblemCard from '../../shared/LocationProblemCard';
+import LocationProblemCard from '../../shared/clockIn/LocationProblemCard';
 import {formatCoordinates, parseCoordinates} from '../coordinates';
 import type {ShopFormValues} from '../shopForm';
 import {isFarFromTimeZone} from '../timeZones';

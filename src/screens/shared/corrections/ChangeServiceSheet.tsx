@@ -6,7 +6,7 @@ import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useRunAction} from '../../../hooks/useRunAction';
 import {selectActiveServices} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
-import ServicePicker from '../ServicePicker';
+import ServicePicker from '../assignment/ServicePicker';
 import type {CorrectionSheetProps} from './turnCorrections';
 
 const ChangeServiceSheet = ({

@@ -8,7 +8,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRunAction} from '../../../hooks/useRunAction';
 import {selectBoard, selectTurnRecord} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
-import TechnicianPickerSheet from '../TechnicianPickerSheet';
+import TechnicianPickerSheet from '../assignment/TechnicianPickerSheet';
 import {
   type CorrectionSheetProps,
   getReassignCandidates,

@@ -15,9 +15,9 @@ import {selectActiveTurn} from '../../../redux/board/selectors';
 import {myTurnOpened} from '../../../redux/board/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/store';
 import {spacing} from '../../../theme';
-import StaffClockInProblem from '../StaffClockInProblem';
-import {useCarryOverLabel} from '../useCarryOverLabel';
-import {useStaffClockIn} from '../useStaffClockIn';
+import ClockInProblem from '../clockIn/ClockInProblem';
+import {useStaffClockIn} from '../clockIn/useStaffClockIn';
+import {useCarryOverLabel} from '../rotation/useCarryOverLabel';
 
 type Action = Pick<ComponentProps<typeof ActionButton>, 'label' | 'onPress'>;
 
@@ -136,7 +136,7 @@ const DeskActions = ({membershipId, entry, onClockOut, onLeave}: Props) => {
           />
         ))}
       </View>
-      <StaffClockInProblem {...problemProps} />
+      <ClockInProblem {...problemProps} />
     </>
   );
 };

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {RotationEntry} from '../../../api/generatedApi';
 import {ActionButton} from '../../../components/ui';
 import {spacing} from '../../../theme';
-import {useMoveTechnician} from '../useMoveTechnician';
+import {useMoveTechnician} from '../rotation/useMoveTechnician';
 
 interface Props {
   entry: RotationEntry;

@@ -14,7 +14,7 @@ import {
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {isAvailable} from '../../../utils/rotation';
-import {usePositionTexts} from '../usePositionTexts';
+import {usePositionTexts} from '../rotation/usePositionTexts';
 
 interface Props {
   entry: RotationEntry;

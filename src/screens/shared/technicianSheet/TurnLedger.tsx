@@ -13,7 +13,7 @@ import {formatSignedCredit} from '../../../i18n/formatters';
 import {colors, getServiceColor} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
 import type {RecordedTurn} from '../corrections/turnCorrections';
-import {getLedgerLines, type LedgerLine} from '../ledger';
+import {getLedgerLines, type LedgerLine} from './ledger';
 
 interface Props {
   record: TurnRecord;

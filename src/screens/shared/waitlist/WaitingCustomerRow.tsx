@@ -12,7 +12,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {sizes, spacing, tones} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
 import {getMinutesSince, getMinutesUntil} from '../../../utils/time';
-import LiveText from '../LiveText';
+import LiveText from '../live/LiveText';
 
 interface Props {
   customer: WaitingCustomer;

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {WaitingCustomer} from '../../../api/generatedApi';
 import {AppText, ListCard, Section} from '../../../components/ui';
+import {useIsSettled} from '../../../hooks/useIsSettled';
 import {selectIsManager} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
-import {useIsSettled} from '../useIsSettled';
 import {useAssignWaitingCustomer} from './useAssignWaitingCustomer';
 import WaitingCustomerRow from './WaitingCustomerRow';
 

@@ -7,7 +7,7 @@ import {AppText, ListCard, StatusChip, Touchable} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {colors, sizes, spacing, tones} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
-import CorrectionCard from '../../shared/CorrectionCard';
+import ShiftCorrectionCard from '../../shared/shifts/ShiftCorrectionCard';
 
 interface Props {
   shift: ShiftRecord;
@@ -65,7 +65,7 @@ const ShiftCard = ({shift, onPress}: Props) => {
         <ChevronRight color={colors.placeholder} size={sizes.icon} />
       </Touchable>
       {corrections.map(correction => (
-        <CorrectionCard
+        <ShiftCorrectionCard
           key={correction.id}
           correction={correction}
           date={date}

@@ -11,7 +11,7 @@ import {
   ScreenLayout,
 } from '../../../components/ui';
 import {useDependencies} from '../../../utils/dependenciesContext';
-import ConnectionBanner from '../../shared/ConnectionBanner';
+import ConnectionBanner from '../../shared/live/ConnectionBanner';
 import {type ShiftFormOptions, useShiftForm} from '../useShiftForm';
 import {useShopCalendar} from '../useShopCalendar';
 import BreakFields from './BreakFields';

@@ -14,7 +14,7 @@ import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {joinDetails} from '../../../utils/text';
 import {sumDays} from '../barChart';
 import {useShopCalendar} from '../useShopCalendar';
-import StaffRow from './StaffRow';
+import StaffTotalsRow from './StaffTotalsRow';
 import TotalsCard from './TotalsCard';
 
 interface Props {
@@ -77,7 +77,7 @@ const TimesheetSummary = ({timesheet}: Props) => {
         detail={String(staff.length)}>
         <ListCard>
           {sortedRows.map(row => (
-            <StaffRow
+            <StaffTotalsRow
               key={row.membershipId}
               row={row}
               flaggedDates={listFlaggedDates(row.membershipId)}

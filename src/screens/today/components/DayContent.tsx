@@ -5,9 +5,9 @@ import type {Today} from '../../../api/generatedApi';
 import {Notice, Section, ServiceChip} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {spacing} from '../../../theme';
-import CorrectionCard from '../../shared/CorrectionCard';
-import ShiftEventList from '../../shared/ShiftEventList';
-import {getShiftEvents, getTurnEvent} from '../../shared/shiftEvents';
+import ShiftCorrectionCard from '../../shared/shifts/ShiftCorrectionCard';
+import ShiftEventList from '../../shared/shifts/ShiftEventList';
+import {getShiftEvents, getTurnEvent} from '../../shared/shifts/shiftEvents';
 import type {SelectedDay} from '../useSelectedDay';
 import DayTotalsCard from './DayTotalsCard';
 import EmptyDay from './EmptyDay';
@@ -53,7 +53,7 @@ const DayContent = ({summary, selectedDay}: Props) => {
       {shifts
         .flatMap(shift => shift.corrections)
         .map(correction => (
-          <CorrectionCard
+          <ShiftCorrectionCard
             key={correction.id}
             correction={correction}
             date={date}

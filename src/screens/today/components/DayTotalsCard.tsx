@@ -1,7 +1,7 @@
 import type {Today} from '../../../api/generatedApi';
 import {Card} from '../../../components/ui';
 import {getWorkTotals} from '../../../utils/workedTime';
-import WorkTotalsRow from '../../shared/WorkTotalsRow';
+import WorkTotalsRow from '../../shared/shifts/WorkTotalsRow';
 import {useSummaryNow} from '../useSummaryNow';
 import ShiftTimeline from './ShiftTimeline';
 

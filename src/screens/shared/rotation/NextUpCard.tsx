@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import type {RotationEntry} from '../../../api/generatedApi';
+import {ActionButton, GradientCard} from '../../../components/ui';
+import {selectIsManager} from '../../../redux/session/selectors';
+import {useAppSelector} from '../../../redux/store';
+import {colors} from '../../../theme';
+import {getInitials} from '../../../utils/names';
+import {isNext} from '../../../utils/rotation';
+import BannerContent from './BannerContent';
+import FreeFirstText from './FreeFirstText';
+
+interface Props {
+  rotation: RotationEntry[];
+}
+
+const NextUpCard = ({rotation}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isManager = useAppSelector(selectIsManager);
+  const nextEntry = rotation.find(isNext);
+
+  return (
+    <GradientCard gradient={nextEntry ? 'brand' : 'waiting'}>
+      {nextEntry ? (
+        <BannerContent
+          badge={getInitials(nextEntry.displayName)}
+          eyebrow={t('board.nextUp.label')}
+          title={nextEntry.displayName}
+        />
+      ) : (
+        <BannerContent badge={Hourglass} title={t('board.nextUp.nobody')}>
+          <FreeFirstText rotation={rotation} color={colors.onGradient} />
+        </BannerContent>
+      )}
+      {isManager && (
+        <ActionButton
+          variant="onGradient"
+          icon={Plus}
+          label={t('board.nextUp.assign')}
+          onPress={() => navigation.navigate('Assign')}
+        />
+      )}
+    </GradientCard>
+  );
+};
+
+export default NextUpCard;
