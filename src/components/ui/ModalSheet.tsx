@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
+  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -40,7 +42,9 @@ const ModalSheet = ({isVisible, title, onClose, footer, children}: Props) => {
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const transitionMs = useTransitionMs();
-  const overlay = useOverlay(isVisible);
+  // iOS does not present the modal of a screen that is not in the window.
+  const isScreenFocused = useIsFocused();
+  const overlay = useOverlay(isVisible && isScreenFocused);
   const [dragOffset] = useState(() => new Animated.Value(0));
 
   const dragGesture = Gesture.Pan()
@@ -68,11 +72,18 @@ const ModalSheet = ({isVisible, title, onClose, footer, children}: Props) => {
       animationOutTiming={transitionMs}
       backdropTransitionInTiming={transitionMs}
       backdropTransitionOutTiming={transitionMs}
-      backdropColor={colors.backdrop}
+      // The library's own backdrop is an unlabeled screen reader stop.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={opacities.backdrop}
       deviceWidth={width}
       deviceHeight={height}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -121,6 +132,7 @@ const ModalSheet = ({isVisible, title, onClose, footer, children}: Props) => {
 
 const styles = StyleSheet.create({
   modal: {justifyContent: 'flex-end', margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
   gestureRoot: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -6,7 +6,9 @@ import {
   useEffect,
   useId,
   useReducer,
+  useRef,
 } from 'react';
+import {Platform} from 'react-native';
 
 interface OverlayState {
   /** The overlays that ask to be visible, oldest first. */
@@ -51,6 +53,9 @@ export function useOverlay(isRequested: boolean) {
   const id = useId();
   const {requestedIds, presentedId} = useContext(StateContext);
   const dispatch = useContext(DispatchContext);
+  // `onModalHide` precedes the dismissal of the iOS view controller. `onDismiss`
+  // follows it, but only on iOS and only for a modal that reported `onShow`.
+  const isAwaitingDismissRef = useRef(false);
 
   useEffect(() => {
     if (isRequested) {
@@ -64,7 +69,20 @@ export function useOverlay(isRequested: boolean) {
   return {
     isVisible: requestedIds.at(-1) === id && (presentedId ?? id) === id,
     onModalWillShow: () => dispatch({type: 'presented', id}),
-    onModalHide: () => dispatch({type: 'dismissed', id}),
+    onShow() {
+      isAwaitingDismissRef.current = Platform.OS === 'ios';
+    },
+    onModalHide() {
+      if (!isAwaitingDismissRef.current) {
+        dispatch({type: 'dismissed', id});
+      }
+    },
+    onDismiss() {
+      if (isAwaitingDismissRef.current) {
+        isAwaitingDismissRef.current = false;
+        dispatch({type: 'dismissed', id});
+      }
+    },
   };
 }
 
