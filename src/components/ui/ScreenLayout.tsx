@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactNode, type Ref, useContext} from 'react';
+import {type ReactNode, type RefObject, useContext, useRef} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, shadows, sizes, spacing} from '../../theme';
 import PageBackground from './PageBackground';
 import {usePendingPress} from './usePendingPress';
+import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 
 interface Props {
   /** Stays above the scrolling content. */
@@ -23,7 +24,7 @@ interface Props {
   isWide?: boolean;
   /** A column at the right of a tablet that scrolls independently. */
   aside?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -41,6 +42,9 @@ const ScreenLayout = ({
   // The tab bar overlaps the screen by its corner radius.
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? radii.sheet : insets.bottom;
+  const footerInset = Math.max(spacing.md, bottomInset);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollProps = useScrollToFocusedInput(scrollRef ?? defaultScrollRef);
   const columnStyle = [styles.column, !isWide && styles.phoneColumn];
 
   return (
@@ -48,6 +52,8 @@ const ScreenLayout = ({
       <PageBackground />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so it may also cover the footer's inset.
+        keyboardVerticalOffset={footer ? spacing.md - footerInset : 0}
         style={[
           styles.page,
           {marginLeft: insets.left, marginRight: insets.right},
@@ -55,7 +61,7 @@ const ScreenLayout = ({
         <View style={{height: insets.top}} />
         {header && <View style={[columnStyle, styles.header]}>{header}</View>}
         <ScrollView
-          ref={scrollRef}
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -76,11 +82,7 @@ const ScreenLayout = ({
           {children}
         </ScrollView>
         {footer && (
-          <View
-            style={[
-              styles.footer,
-              {paddingBottom: Math.max(spacing.md, bottomInset)},
-            ]}>
+          <View style={[styles.footer, {paddingBottom: footerInset}]}>
             <View style={[columnStyle, styles.footerContent]}>{footer}</View>
           </View>
         )}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode, Ref} from 'react';
+import type {ReactNode, RefObject} from 'react';
 import type {ScrollView} from 'react-native';
 import DiscardGuard from '../../../components/DiscardGuard';
 import {
@@ -14,7 +14,7 @@ interface Props {
   title: string;
   submitLabel: string;
   submission: ReturnType<typeof useFormSubmit>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
