@@ -13,6 +13,17 @@ function setSwitch(label, value) {
   fireEvent(screen.getByLabelText(label), 'valueChange', value);
 }
 
+test('a press on the title of a switch toggles it', async () => {
+  await openTurnRules();
+
+  fireEvent.press(screen.getByText('Take turns going on break'));
+
+  expect(screen.getByLabelText('Take turns going on break')).toHaveProp(
+    'value',
+    true,
+  );
+});
+
 test('every rule is saved', async () => {
   const {server} = await openTurnRules();
   server.respond('PATCH /shop', {});

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Switch} from 'react-native';
+import {Pressable, Switch} from 'react-native';
 import {colors} from '../../theme';
 import ListRow from './ListRow';
 
@@ -13,19 +13,22 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
+/** The switch is 31 pt high, so the whole row toggles it. Screen readers reach the switch itself. */
 const SwitchRow = ({value, onChange, ...rowProps}: Props) => (
-  <ListRow
-    {...rowProps}
-    trailing={
-      <Switch
-        aria-label={rowProps.title}
-        value={value}
-        onValueChange={onChange}
-        trackColor={TRACK_COLORS}
-        thumbColor={colors.surface}
-      />
-    }
-  />
+  <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={TRACK_COLORS}
+          thumbColor={colors.surface}
+        />
+      }
+    />
+  </Pressable>
 );
 
 export default SwitchRow;
