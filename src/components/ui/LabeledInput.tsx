@@ -3,7 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import {
   colors,
   inputTypography,
@@ -15,6 +21,10 @@ import {
 import AppText from './AppText';
 import IconButton from './IconButton';
 import {useAnnouncement} from './useAnnouncement';
+
+/** iOS draws the caret in this colour and lightens it for a selection; Android draws the selection in it. */
+const SELECTION_COLOR =
+  Platform.OS === 'ios' ? colors.primary : colors.primaryTintBorder;
 
 export interface LabeledInputProps extends TextInputProps {
   label: string;
@@ -69,7 +79,7 @@ const LabeledInput = ({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.placeholder}
-          selectionColor={colors.primaryTintBorder}
+          selectionColor={SELECTION_COLOR}
           cursorColor={colors.primary}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={event => {

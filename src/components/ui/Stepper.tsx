@@ -1,10 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   label: string;
@@ -29,6 +31,14 @@ const Stepper = ({
   const {t} = useTranslation();
   const lowerValue = Math.max(minimum, (Math.ceil(value / step) - 1) * step);
   const higherValue = Math.min(maximum, (Math.floor(value / step) + 1) * step);
+  // iOS has no live regions.
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? formatValue(value) : undefined);
+
+  function handleStep(nextValue: number) {
+    setHasStepped(true);
+    onChange(nextValue);
+  }
 
   return (
     <View style={styles.field}>
@@ -39,9 +49,9 @@ const Stepper = ({
           variant="muted"
           label={t('common.decrease', {label})}
           isDisabled={value <= minimum}
-          onPress={() => onChange(lowerValue)}
+          onPress={() => handleStep(lowerValue)}
         />
-        <AppText variant="row" aria-live="polite" isCentered isNumeric>
+        <AppText variant="row" isCentered isNumeric>
           {formatValue(value)}
         </AppText>
         <IconButton
@@ -49,7 +59,7 @@ const Stepper = ({
           variant="muted"
           label={t('common.increase', {label})}
           isDisabled={value >= maximum}
-          onPress={() => onChange(higherValue)}
+          onPress={() => handleStep(higherValue)}
         />
       </View>
     </View>
