@@ -81,7 +81,7 @@ test('a screen reader adjusts the radius, and only that change is sent', async (
   const {server} = await openShopSetup();
 
   fireEvent(
-    screen.getByRole('slider', {name: 'Radius'}),
+    screen.getByRole('adjustable', {name: 'Radius'}),
     'accessibilityAction',
     {nativeEvent: {actionName: 'increment'}},
   );

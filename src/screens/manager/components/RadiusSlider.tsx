@@ -33,7 +33,8 @@ const RadiusSlider = ({radiusM, onChange}: Props) => {
       {/* The native control announces a percentage, so this view speaks for it in metres. */}
       <View
         accessible
-        role="slider"
+        // iOS derives its adjustable trait from this value, and not from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('manage.zone.radius')}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
