@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {setAppState} from '../support/appState';
 import {
   buildAccount,
   buildBoard,
@@ -39,6 +40,19 @@ function getTimer() {
 }
 
 describe('the timer', () => {
+  test('does not render in the background, and resumes on return', async () => {
+    await openClock();
+    const {children: initialTime} = screen.getByText(/^\d+:\d\d:\d\d$/).props;
+
+    await setAppState('background');
+    await advanceTime(5000);
+    expect(screen.getByText(initialTime)).toBeOnTheScreen();
+
+    await setAppState('active');
+    await advanceTime(1000);
+    expect(screen.queryByText(initialTime)).toBeNull();
+  });
+
   test("runs on the server's time, without breaks, plus earlier shifts", async () => {
     const breaks = [
       buildBreak({startAt: getInstant(-40), endAt: getInstant(-25)}),
