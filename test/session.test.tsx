@@ -31,6 +31,22 @@ test('a token that survived a reinstall is cleared', async () => {
   expect(storage.token).toBeNull();
 });
 
+test('a token that cannot be read is kept for the next launch', async () => {
+  const storage = createStorage();
+  const setToken = jest.fn();
+  Object.defineProperty(storage, 'token', {
+    get() {
+      throw new Error('The Keychain is unavailable.');
+    },
+    set: setToken,
+  });
+
+  await renderApp({storage});
+
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+  expect(setToken).not.toHaveBeenCalled();
+});
+
 test.each([
   ['UNAUTHENTICATED', /You were signed out/],
   ['MEMBERSHIP_INACTIVE', /Your access to this shop was turned off/],

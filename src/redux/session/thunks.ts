@@ -28,10 +28,17 @@ export function endSession(
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {tokenStorage}) => {
-    // The iOS Keychain survives an uninstall, and an unreadable token is as good as none.
-    const token = getState().session.hasLaunched
-      ? await tokenStorage.readToken().catch(() => null)
-      : null;
+    let token: string | null;
+    try {
+      // The iOS Keychain survives an uninstall.
+      token = getState().session.hasLaunched
+        ? await tokenStorage.readToken()
+        : null;
+    } catch {
+      // The failure can be temporary, so the token is kept for the next launch.
+      dispatch(sessionEnded(null));
+      return;
+    }
     if (!token) {
       await dispatch(endSession(null));
       return;
