@@ -21,6 +21,13 @@ function isInPeriod(column: string, {startAt, endAt}: Period) {
     and ${sql.ref(column)} < (select ${endAt}::timestamptz)`;
 }
 
+/** Matches every row if `membershipId` is undefined. */
+function isOfMember(column: string, membershipId: string | undefined) {
+  return membershipId
+    ? sql<boolean>`${sql.ref(column)} = ${membershipId}`
+    : sql.lit(true);
+}
+
 function selectMembers(shopId: string, day: Period) {
   return builder
     .selectFrom('memberships')
@@ -108,8 +115,10 @@ function selectStateRow(
   shopId: string,
   startAt: Date,
   endAt: Date,
+  membershipId?: string,
 ) {
   const day = {startAt, endAt};
+  const isIncluded = isOfMember('membershipId', membershipId);
   return db
     .selectFrom('shops')
     .select(['id', 'lat', 'lng', 'radiusM', 'timeZone', 'breakAfterMin'])
@@ -117,18 +126,34 @@ function selectStateRow(
     .select(['requestCountsAsTurn', 'appointmentCountsAsTurn'])
     .select(['boardVersion', 'manualOrder', 'manualOrderSetAt'])
     .select([
-      jsonArrayFrom(selectMembers(shopId, day)).as('members'),
-      jsonArrayFrom(selectOpenShifts(shopId)).as('openShifts'),
-      jsonArrayFrom(selectActiveTurns(shopId)).as('activeTurns'),
-      jsonArrayFrom(selectFinishedTurns(shopId, day)).as('finishedTurns'),
-      jsonArrayFrom(selectAdjustments(shopId, day)).as('adjustments'),
+      jsonArrayFrom(
+        selectMembers(shopId, day).where(isOfMember('id', membershipId)),
+      ).as('members'),
+      jsonArrayFrom(selectOpenShifts(shopId).where(isIncluded)).as(
+        'openShifts',
+      ),
+      jsonArrayFrom(selectActiveTurns(shopId).where(isIncluded)).as(
+        'activeTurns',
+      ),
+      jsonArrayFrom(selectFinishedTurns(shopId, day).where(isIncluded)).as(
+        'finishedTurns',
+      ),
+      jsonArrayFrom(selectAdjustments(shopId, day).where(isIncluded)).as(
+        'adjustments',
+      ),
       jsonArrayFrom(selectServices(shopId)).as('services'),
       jsonArrayFrom(selectWaitlist(shopId, day)).as('waitlist'),
     ])
     .where('id', '=', shopId);
 }
 
-const loadStateRow = prepareQuery('shop_state', selectStateRow);
+const loadStateRow = prepareQuery(
+  'shop_state',
+  (db, shopId: string, startAt: Date, endAt: Date) =>
+    selectStateRow(db, shopId, startAt, endAt),
+);
+
+const loadMemberStateRow = prepareQuery('member_state', selectStateRow);
 
 type StateRow = NonNullable<Awaited<ReturnType<typeof loadStateRow>>>;
 
@@ -184,12 +209,11 @@ function parseMember(row: StateRow, member: StateRow['members'][0]): Member {
   };
 }
 
-export async function loadShopState(
-  db: Database,
+function parseState(
+  row: StateRow | undefined,
   shopId: string,
   day: BusinessDay,
-): Promise<ShopState> {
-  const row = await loadStateRow(db, shopId, day.startAt, day.endAt);
+): ShopState {
   if (!row) {
     throw createNotFoundError('Shop', shopId);
   }
@@ -206,6 +230,37 @@ export async function loadShopState(
       ...entry,
       createdAt: new Date(entry.createdAt),
     })),
+  };
+}
+
+export async function loadShopState(
+  db: Database,
+  shopId: string,
+  day: BusinessDay,
+): Promise<ShopState> {
+  const row = await loadStateRow(db, shopId, day.startAt, day.endAt);
+  return parseState(row, shopId, day);
+}
+
+/** Loads `state` again, but of its members only `membershipId`. The caller holds the shop's lock. */
+export async function reloadMember(
+  db: Database,
+  {shop, day, members}: ShopState,
+  membershipId: string,
+): Promise<ShopState> {
+  const row = await loadMemberStateRow(
+    db,
+    shop.id,
+    day.startAt,
+    day.endAt,
+    membershipId,
+  );
+  const state = parseState(row, shop.id, day);
+  return {
+    ...state,
+    members: members.map(
+      member => state.members.find(({id}) => id === member.id) ?? member,
+    ),
   };
 }
 

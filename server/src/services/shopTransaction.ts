@@ -4,14 +4,21 @@ import type {Database} from '../db/database.js';
 import type {DB} from '../db/generatedTypes.js';
 import {type BoardNotification, buildNotifyCall} from '../db/notifications.js';
 import {prepareQuery} from '../db/preparedQuery.js';
-import {loadShopStateAt} from '../db/shopState.js';
+import {loadShopStateAt, reloadMember} from '../db/shopState.js';
 import {getNextDeadline} from '../domain/breaks.js';
 import type {ShopState} from '../domain/shopState.js';
 import {ApiError, createNotFoundError} from '../errors.js';
-import type {AuditEvent} from '../schemas/audit.js';
+import type {AuditEvent, Change} from '../schemas/audit.js';
 import {applyBreakTransitions} from './breakTransitions.js';
 import {sendPushes} from './pushes.js';
 import type {Actor, ShopScope} from './shopScope.js';
+
+const SINGLE_MEMBER_ACTIONS: Change['action'][] = [
+  'turn.assigned',
+  'turn.started',
+  'turn.finished',
+  'turn.cancelled',
+];
 
 const lockShop = prepareQuery('lock_shop', (db, shopId: string) =>
   db
@@ -30,6 +37,19 @@ function assertActorIsActive(state: ShopState, {membershipId}: Actor): void {
       `Membership ${membershipId} is inactive.`,
     );
   }
+}
+
+/** Most actions change one turn of one member, so the other members are not read again. */
+function reloadState({db, now, state, events}: ShopScope): Promise<ShopState> {
+  const [event, ...otherEvents] = events;
+  if (
+    event?.membershipId &&
+    otherEvents.length === 0 &&
+    SINGLE_MEMBER_ACTIONS.includes(event.change.action)
+  ) {
+    return reloadMember(db, state, event.membershipId);
+  }
+  return loadShopStateAt(db, state.shop.id, state.shop.timeZone, now);
 }
 
 function buildNotification({state, events}: ShopScope): BoardNotification {
@@ -96,7 +116,7 @@ async function runAction<Result>(
   const transitionCount = events.length;
   const result = await action(scope);
   if (events.length > transitionCount) {
-    scope.state = await loadShopStateAt(db, shopId, timeZone, now);
+    scope.state = await reloadState(scope);
     await applyBreakTransitions(scope);
   }
 

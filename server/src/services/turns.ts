@@ -55,11 +55,13 @@ export function createTurnStateError(turn: Turn, operation: string): ApiError {
 
 /** A technician acts on her own turns; a manager acts on any turn of the shop. */
 async function getPermittedTurn(
-  {db}: ShopScope,
+  {db, state}: ShopScope,
   actor: MemberActor,
   turnId: string,
 ): Promise<Turn> {
-  const turn = await getTurn(db, actor.shopId, turnId);
+  const turn =
+    state.members.find(({activeTurn}) => activeTurn?.id === turnId)
+      ?.activeTurn ?? (await getTurn(db, actor.shopId, turnId));
   if (actor.role !== 'manager' && turn.membershipId !== actor.membershipId) {
     throw new ApiError(
       'FORBIDDEN',
