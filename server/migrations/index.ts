@@ -6,6 +6,7 @@ import * as turns from './0004_turns.js';
 import * as corrections from './0005_corrections.js';
 import * as nextPush from './0006_next_push.js';
 import * as staffIdempotency from './0007_staff_idempotency.js';
+import * as clearedManualOrder from './0008_cleared_manual_order.js';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '0005_corrections': corrections,
   '0006_next_push': nextPush,
   '0007_staff_idempotency': staffIdempotency,
+  '0008_cleared_manual_order': clearedManualOrder,
 };

@@ -2,7 +2,7 @@ import type {Context} from '../context.js';
 import {updateTurn} from '../db/turns.js';
 import {ApiError} from '../errors.js';
 import type {Turn} from '../schemas/turn.js';
-import {getAvailableMember} from './rotation.js';
+import {getAvailableMember, saveManualOrder} from './rotation.js';
 import {
   getActiveMember,
   getService,
@@ -165,6 +165,23 @@ async function prepareToResume(
   getAvailableMember(state, membershipId);
 }
 
+/** Restores the order that finishing `turn` cleared, unless a later move or finish superseded it. */
+async function restoreManualOrder(scope: ShopScope, turn: Turn): Promise<void> {
+  const {db, state} = scope;
+  const hasLaterFinish = state.members
+    .flatMap(member => member.finishedTurns)
+    .some(({endedAt}) => turn.endedAt && endedAt > turn.endedAt);
+  if (hasLaterFinish || state.manualOrder.length > 0) {
+    return;
+  }
+  const {clearedManualOrder} = await db
+    .selectFrom('turns')
+    .select('clearedManualOrder')
+    .where('id', '=', turn.id)
+    .executeTakeFirstOrThrow();
+  await saveManualOrder(scope, clearedManualOrder);
+}
+
 /** Undoes a finish. Reopening a turn that is in progress changes nothing. */
 export function reopenTurn(
   context: Context,
@@ -180,6 +197,7 @@ export function reopenTurn(
       throw createTurnStateError(turn, 'reopen');
     }
     await prepareToResume(scope, turn);
+    await restoreManualOrder(scope, turn);
     recordTurnEvent(scope, actor.membershipId, 'turn.reopened', turn);
     return updateTurn(scope.db, turnId, {status: 'in_progress', endedAt: null});
   });

@@ -105,11 +105,16 @@ export function finishTurn(
     if (turn.status !== 'in_progress') {
       throw createTurnStateError(turn, 'finish');
     }
-    if (scope.state.manualOrder.length > 0) {
+    const {manualOrder} = scope.state;
+    if (manualOrder.length > 0) {
       await saveManualOrder(scope, []);
     }
     recordTurnEvent(scope, actor.membershipId, 'turn.finished', turn);
-    return updateTurn(scope.db, turnId, {status: 'done', endedAt: scope.now});
+    return updateTurn(scope.db, turnId, {
+      status: 'done',
+      endedAt: scope.now,
+      clearedManualOrder: manualOrder,
+    });
   });
 }
 

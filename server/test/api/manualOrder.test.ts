@@ -1,4 +1,4 @@
-import {expect} from 'vitest';
+import {describe, expect} from 'vitest';
 import {
   assignTurn,
   clockInTechnician,
@@ -42,6 +42,38 @@ test('any finished turn clears the manual order', async ({shop}) => {
   await completeTurn(shop, mai);
 
   expect(await getRotationNames(shop)).toEqual(['Linh', 'Hana', 'Mai']);
+});
+
+describe('undoing a finish', () => {
+  test('restores the manual order that the finish cleared', async ({shop}) => {
+    const {mai} = await moveHanaToFront(shop);
+    const turn = await completeTurn(shop, mai);
+
+    await requestTurnOperation(shop, turn, 'reopen').expect(200);
+
+    expect(await getRotationNames(shop)).toEqual(['Hana', 'Linh', 'Mai']);
+  });
+
+  test('keeps a later manual order', async ({shop}) => {
+    const {mai, linh} = await moveHanaToFront(shop);
+    const turn = await completeTurn(shop, mai);
+    await requestMove(shop, linh, 3).expect(204);
+    await requestMove(shop, linh, 1).expect(204);
+
+    await requestTurnOperation(shop, turn, 'reopen').expect(200);
+
+    expect(await getRotationNames(shop)).toEqual(['Linh', 'Hana', 'Mai']);
+  });
+
+  test('restores no manual order after another finish', async ({shop}) => {
+    const {mai, hana} = await moveHanaToFront(shop);
+    const turn = await completeTurn(shop, mai);
+    await completeTurn(shop, hana);
+
+    await requestTurnOperation(shop, turn, 'reopen').expect(200);
+
+    expect(await getRotationNames(shop)).toEqual(['Linh', 'Hana', 'Mai']);
+  });
 });
 
 test('midnight clears the manual order', async ({shop, clock}) => {
