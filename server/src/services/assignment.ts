@@ -4,22 +4,19 @@ import {isSourceCounted} from '../domain/credit.js';
 import {proposeTechnician, sortAvailable} from '../domain/rotation.js';
 import type {ShopState} from '../domain/shopState.js';
 import {ApiError} from '../errors.js';
-import type {Service} from '../schemas/service.js';
 import type {AssignTurnRequest, Turn} from '../schemas/turn.js';
 import {getAvailableMember} from './rotation.js';
 import {getService, type MemberActor, type ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 import {describeTurn} from './turns.js';
 
-export function getOfferedService(
+export function assertServiceIsOffered(
   state: ShopState,
   serviceId: string,
-): Service {
-  const service = getService(state, serviceId);
-  if (service.archived) {
+): void {
+  if (getService(state, serviceId).archived) {
     throw new ApiError('SERVICE_ARCHIVED', `Service ${serviceId} is archived.`);
   }
-  return service;
 }
 
 interface TurnOptions {
@@ -46,7 +43,7 @@ export async function createTurn(
   request: AssignTurnRequest,
   {idempotencyKey, proposedMembershipId}: TurnOptions,
 ): Promise<Turn> {
-  const service = getOfferedService(state, request.serviceId);
+  const service = getService(state, request.serviceId);
   const member = getAvailableMember(state, request.membershipId);
   const turn = await db
     .insertInto('turns')
@@ -93,6 +90,10 @@ export function assignTurn(
       (await selectShopTurns(scope.db, actor.shopId)
         .where('idempotencyKey', '=', idempotencyKey)
         .executeTakeFirst());
-    return existingTurn || createTurn(scope, actor, request, {idempotencyKey});
+    if (existingTurn) {
+      return existingTurn;
+    }
+    assertServiceIsOffered(scope.state, request.serviceId);
+    return createTurn(scope, actor, request, {idempotencyKey});
   });
 }

@@ -12,7 +12,7 @@ import type {
   AddWaitlistEntryRequest,
   UpdateWaitlistEntryRequest,
 } from '../schemas/waitlist.js';
-import {createTurn, getOfferedService} from './assignment.js';
+import {assertServiceIsOffered, createTurn} from './assignment.js';
 import {getChangedFields} from './changedFields.js';
 import {
   getActiveMember,
@@ -69,7 +69,7 @@ function assertValidReferences(
   previous?: WaitlistEntry,
 ): void {
   if (serviceId !== previous?.serviceId) {
-    getOfferedService(state, serviceId);
+    assertServiceIsOffered(state, serviceId);
   }
   if (
     requestedMembershipId &&
@@ -182,6 +182,7 @@ function findProposedMembershipId({state, now}: ShopScope, entryId: string) {
   ).find(({id}) => id === entryId)?.proposedMembershipId;
 }
 
+/** Accepts a service that was archived after the entry was added. */
 export function assignWaitlistEntry(
   context: Context,
   actor: MemberActor,

@@ -143,6 +143,19 @@ test('an assignment turns the entry into a turn', async ({shop}) => {
   });
 });
 
+test('a customer whose service was archived during her wait can be assigned', async ({
+  shop,
+}) => {
+  const mai = await clockInTechnician(shop, 'Mai');
+  const entry = await addWaitingCustomer(shop);
+  await shop.manager.client
+    .patch(`/services/${shop.service.id}`)
+    .send({archived: true})
+    .expect(200);
+
+  await requestEntryAssignment(shop, entry, mai).expect(201);
+});
+
 test('two managers who assign one customer to different technicians create one turn', async ({
   shop,
 }) => {
