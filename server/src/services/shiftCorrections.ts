@@ -1,6 +1,7 @@
 import type {Context} from '../context.js';
 import {insertCorrection} from '../db/shiftCorrections.js';
 import {loadAdjacentShifts, replaceBreaks} from '../db/shifts.js';
+import {attachContainedTurns} from '../db/turns.js';
 import {
   applyShiftEdit,
   type EditedTimes,
@@ -118,6 +119,7 @@ export async function correctShift(
       reason,
       before,
     });
+    await attachContainedTurns(scope.db, after, scope.now);
     recordStatusChange(scope, actor, before, after);
   });
   // Read after the commit, because the correction can make a break transition due.
@@ -144,7 +146,11 @@ export function addShift(
       .returning('id')
       .executeTakeFirstOrThrow();
     await replaceBreaks(scope.db, id, times.breaks);
-    await recordCorrection(scope, actor, id, {reason, before: null});
+    const shift = await recordCorrection(scope, actor, id, {
+      reason,
+      before: null,
+    });
+    await attachContainedTurns(scope.db, shift, scope.now);
     return getShift(scope, actor, id);
   });
 }

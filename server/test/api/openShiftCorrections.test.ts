@@ -1,12 +1,15 @@
 import {describe, expect} from 'vitest';
 import {
   assignTurn,
-  getRotationEntry,
   clockInTechnician,
+  completeTurn,
+  getRotationEntry,
 } from '../support/builders.js';
 import {test as baseTest} from '../support/fixtures.js';
 import {
+  addShiftOn,
   advanceTo,
+  clockIn,
   clockOut,
   correctShift,
   getOpenShift,
@@ -86,6 +89,52 @@ describe('a forgotten clock-out', () => {
     });
 
     expect(corrected).toMatchObject({workedMin: 510, breakMin: 30});
+  });
+});
+
+describe("a turn that she did on Sunday in Saturday's open shift", () => {
+  /** She did one turn on each date. The manager closes the shift on Sunday at 11:00. */
+  async function closeForgottenShift(shop, technician) {
+    await completeTurn(shop, technician);
+    await advanceTo(shop, '10:00', SUNDAY);
+    await completeTurn(shop, technician);
+    await advanceTo(shop, '11:00', SUNDAY);
+    await correctOpenShift(shop, technician, {clockOutAt: toInstant('18:00')});
+  }
+
+  async function getTurnCounts(technician) {
+    return {
+      saturday: (await getToday(technician, SATURDAY)).turnCount,
+      sunday: (await getToday(technician, SUNDAY)).turnCount,
+    };
+  }
+
+  test('moves to an added shift that contains it', async ({shop, mai}) => {
+    await closeForgottenShift(shop, mai);
+
+    await addShiftOn(shop, mai, SUNDAY, '09:00', '11:00');
+
+    expect(await getTurnCounts(mai)).toEqual({saturday: 1, sunday: 1});
+  });
+
+  test('moves to a shift that is extended to contain it', async ({
+    shop,
+    mai,
+  }) => {
+    await closeForgottenShift(shop, mai);
+    await clockIn(mai);
+
+    await correctOpenShift(shop, mai, {clockInAt: toInstant('09:00', SUNDAY)});
+
+    expect(await getTurnCounts(mai)).toEqual({saturday: 1, sunday: 1});
+  });
+
+  test('stays in its shift while no other contains it', async ({shop, mai}) => {
+    await closeForgottenShift(shop, mai);
+
+    await addShiftOn(shop, mai, SUNDAY, '10:30', '11:00');
+
+    expect(await getTurnCounts(mai)).toEqual({saturday: 2, sunday: 0});
   });
 });
 
