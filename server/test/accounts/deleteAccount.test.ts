@@ -122,6 +122,15 @@ test('the last manager cannot delete her account while the shop has staff', asyn
   await expectError(requestAccountDeletion(shop.manager), 409, 'LAST_MANAGER');
 });
 
+test('the last manager can delete her account after removing the staff', async ({
+  server,
+}) => {
+  const shop = await registerShop(server);
+  await removeStaff(shop, await createMember(shop, 'Mai'));
+
+  await requestAccountDeletion(shop.manager).expect(204);
+});
+
 test('a shop becomes inactive when its only member deletes her account', async ({
   server,
   context,
