@@ -52,6 +52,7 @@ module.exports = [
     rules: {
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
+      'react-native/no-raw-text': ['error', {skip: ['AppText']}],
       'i18next/no-literal-string': [
         'error',
         {

@@ -5,7 +5,7 @@ import {colors, radii, shadows, sizes, spacing} from '../../theme';
 import AppText from './AppText';
 import {useIsOverlayPresented} from './OverlayProvider';
 import {useToastMessage} from './ToastProvider';
-import TopLayer from './TopLayer';
+import FloatingLayer from './FloatingLayer';
 
 interface Props {
   isInOverlay?: boolean;
@@ -22,7 +22,7 @@ const Toast = ({isInOverlay = false}: Props) => {
   const Icon = isError ? CircleAlert : CircleCheck;
 
   return (
-    <TopLayer>
+    <FloatingLayer edge={isInOverlay ? 'top' : 'bottom'}>
       <View
         role="alert"
         pointerEvents="none"
@@ -34,7 +34,7 @@ const Toast = ({isInOverlay = false}: Props) => {
           {message.text}
         </AppText>
       </View>
-    </TopLayer>
+    </FloatingLayer>
   );
 };
 
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginHorizontal: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.ink,

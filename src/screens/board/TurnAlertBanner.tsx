@@ -8,7 +8,7 @@ import {
   AppText,
   IconButton,
   IconTile,
-  TopLayer,
+  FloatingLayer,
   Touchable,
   useAnnouncement,
 } from '../../components/ui';
@@ -56,7 +56,7 @@ const TurnAlertBanner = () => {
   }
   const isAssigned = alert.kind === 'assigned';
   return (
-    <TopLayer>
+    <FloatingLayer edge="top">
       <View testID="turn-alert" style={styles.banner}>
         <Touchable
           onPress={() => dispatch(myTurnOpened(alert.turn.id))}
@@ -80,7 +80,7 @@ const TurnAlertBanner = () => {
           onPress={dismissAlert}
         />
       </View>
-    </TopLayer>
+    </FloatingLayer>
   );
 };
 

@@ -4,11 +4,22 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../../theme';
 import {useTransitionMs} from './MotionProvider';
 
-/** Slides `children` in over the top of the screen. */
-const TopLayer = ({children}: {children: ReactNode}) => {
+const SLIDE_DISTANCE = 24;
+/** Clears the tab bar and a form's footer button. */
+const BOTTOM_CLEARANCE = 84;
+
+interface Props {
+  edge: 'top' | 'bottom';
+  children: ReactNode;
+}
+
+/** Slides `children` in over the screen, near one edge. */
+const FloatingLayer = ({edge, children}: Props) => {
   const insets = useSafeAreaInsets();
   const duration = useTransitionMs();
-  const [translateY] = useState(() => new Animated.Value(-sizes.row * 2));
+  const [translateY] = useState(
+    () => new Animated.Value(edge === 'top' ? -SLIDE_DISTANCE : SLIDE_DISTANCE),
+  );
 
   useEffect(() => {
     Animated.timing(translateY, {
@@ -23,7 +34,10 @@ const TopLayer = ({children}: {children: ReactNode}) => {
       pointerEvents="box-none"
       style={[
         styles.layer,
-        {top: insets.top + spacing.xxs, transform: [{translateY}]},
+        edge === 'top'
+          ? {top: insets.top + spacing.xxs}
+          : {bottom: insets.bottom + BOTTOM_CLEARANCE},
+        {transform: [{translateY}]},
       ]}>
       {children}
     </Animated.View>
@@ -40,4 +54,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default TopLayer;
+export default FloatingLayer;
