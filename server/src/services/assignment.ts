@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {findByIdempotencyKey} from '../db/idempotency.js';
 import {selectShopTurns, TURN_COLUMNS} from '../db/turns.js';
 import {isSourceCounted} from '../domain/credit.js';
 import {proposeTechnician, sortAvailable} from '../domain/rotation.js';
@@ -85,11 +86,10 @@ export function assignTurn(
   idempotencyKey?: string,
 ): Promise<Turn> {
   return runShopTransaction(context, actor, async scope => {
-    const existingTurn =
-      idempotencyKey &&
-      (await selectShopTurns(scope.db, actor.shopId)
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst());
+    const existingTurn = await findByIdempotencyKey(
+      selectShopTurns(scope.db, actor.shopId),
+      idempotencyKey,
+    );
     if (existingTurn) {
       return existingTurn;
     }

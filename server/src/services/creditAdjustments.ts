@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {findByIdempotencyKey} from '../db/idempotency.js';
 import type {CreditAdjustment} from '../schemas/board.js';
 import type {AdjustCreditRequest} from '../schemas/corrections.js';
 import {getActiveMember, type MemberActor} from './shopScope.js';
@@ -14,14 +15,13 @@ export function adjustCredit(
 ): Promise<CreditAdjustment> {
   return runShopTransaction(context, actor, async scope => {
     const {db, now, state, events} = scope;
-    const existingAdjustment =
-      idempotencyKey &&
-      (await db
+    const existingAdjustment = await findByIdempotencyKey(
+      db
         .selectFrom('creditAdjustments')
         .selectAll()
-        .where('shopId', '=', actor.shopId)
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst());
+        .where('shopId', '=', actor.shopId),
+      idempotencyKey,
+    );
     if (existingAdjustment) {
       return existingAdjustment;
     }

@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {findByIdempotencyKey} from '../db/idempotency.js';
 import {
   MEMBERSHIP_COLUMNS,
   selectStaff,
@@ -68,14 +69,13 @@ export function addStaff(
 ): Promise<Membership> {
   return runShopTransaction(context, actor, async scope => {
     const {db, now, events} = scope;
-    const existingMembership =
-      idempotencyKey &&
-      (await db
+    const existingMembership = await findByIdempotencyKey(
+      db
         .selectFrom('memberships')
         .select(MEMBERSHIP_COLUMNS)
-        .where('shopId', '=', actor.shopId)
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst());
+        .where('shopId', '=', actor.shopId),
+      idempotencyKey,
+    );
     if (existingMembership) {
       return existingMembership;
     }

@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {findByIdempotencyKey} from '../db/idempotency.js';
 import {sortRotation} from '../domain/rotation.js';
 import {
   createDurationLookup,
@@ -101,11 +102,10 @@ export function addWaitlistEntry(
   idempotencyKey?: string,
 ): Promise<WaitlistEntry> {
   return runShopTransaction(context, actor, async scope => {
-    const existingEntry =
-      idempotencyKey &&
-      (await selectEntries(scope)
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst());
+    const existingEntry = await findByIdempotencyKey(
+      selectEntries(scope),
+      idempotencyKey,
+    );
     if (existingEntry) {
       return existingEntry;
     }
