@@ -4,21 +4,15 @@ import {selectShopTurns, TURN_COLUMNS} from '../db/turns.js';
 import {isSourceCounted} from '../domain/credit.js';
 import {proposeTechnician, sortAvailable} from '../domain/rotation.js';
 import type {ShopState} from '../domain/shopState.js';
-import {ApiError} from '../errors.js';
 import type {AssignTurnRequest, Turn} from '../schemas/turn.js';
-import {getAvailableMember} from './rotation.js';
-import {getService, type MemberActor, type ShopScope} from './shopScope.js';
+import {
+  assertServiceIsOffered,
+  getAvailableMember,
+  getService,
+} from './guards.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 import {describeTurn} from './turns.js';
-
-export function assertServiceIsOffered(
-  state: ShopState,
-  serviceId: string,
-): void {
-  if (getService(state, serviceId).archived) {
-    throw new ApiError('SERVICE_ARCHIVED', `Service ${serviceId} is archived.`);
-  }
-}
 
 interface TurnOptions {
   idempotencyKey?: string;

@@ -1,20 +1,12 @@
 import type {Context} from '../context.js';
-import {isClockedIn, type Member} from '../domain/shopState.js';
+import {isClockedIn} from '../domain/shopState.js';
 import {ApiError} from '../errors.js';
 import type {Acknowledgement} from '../schemas/common.js';
 import type {Break} from '../schemas/shift.js';
 import {closeBreak, openBreak} from './breakTransitions.js';
-import {getActiveMember, type MemberActor} from './shopScope.js';
+import {assertNoActiveTurn, getActiveMember} from './guards.js';
+import type {MemberActor} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
-
-export function assertNoActiveTurn({id, activeTurn}: Member): void {
-  if (activeTurn) {
-    throw new ApiError(
-      'FINISH_TURN_FIRST',
-      `Membership ${id} has active turn ${activeTurn.id}.`,
-    );
-  }
-}
 
 export function startBreak(
   context: Context,

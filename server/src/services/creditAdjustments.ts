@@ -2,7 +2,8 @@ import type {Context} from '../context.js';
 import {findByIdempotencyKey} from '../db/idempotency.js';
 import type {CreditAdjustment} from '../schemas/board.js';
 import type {AdjustCreditRequest} from '../schemas/corrections.js';
-import {getActiveMember, type MemberActor} from './shopScope.js';
+import {getActiveMember} from './guards.js';
+import type {MemberActor} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 
 /** A repeated `idempotencyKey` returns the adjustment that the first request created. */

@@ -6,9 +6,10 @@ import {isClockedIn} from '../domain/shopState.js';
 import {getEntrySource} from '../domain/waitlist.js';
 import {ApiError, createNotFoundError} from '../errors.js';
 import type {Membership} from '../schemas/staff.js';
+import {getActiveMember} from './guards.js';
 import {createUnauthenticatedError, revokeSessions} from './sessions.js';
 import {closeShift} from './shifts.js';
-import {getActiveMember, type ShopScope} from './shopScope.js';
+import type {ShopScope} from './shopScope.js';
 import {deleteSignInCode} from './signInCodes.js';
 import {cancelActiveTurn} from './turns.js';
 

@@ -1,32 +1,9 @@
 import type {Context} from '../context.js';
 import {sortAvailable} from '../domain/rotation.js';
-import {
-  type ClockedInMember,
-  isAvailable,
-  type ShopState,
-} from '../domain/shopState.js';
-import {ApiError} from '../errors.js';
 import type {MoveTechnicianRequest} from '../schemas/board.js';
-import {
-  getActiveMember,
-  type MemberActor,
-  type ShopScope,
-} from './shopScope.js';
+import {getAvailableMember} from './guards.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
-
-export function getAvailableMember(
-  state: ShopState,
-  membershipId: string,
-): ClockedInMember {
-  const member = getActiveMember(state, membershipId);
-  if (!isAvailable(member)) {
-    throw new ApiError(
-      'TECHNICIAN_UNAVAILABLE',
-      `Membership ${membershipId} is busy, on break or clocked out.`,
-    );
-  }
-  return member;
-}
 
 export async function saveManualOrder(
   {db, now, state}: ShopScope,

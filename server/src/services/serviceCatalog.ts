@@ -7,7 +7,8 @@ import {
   type UpdateServiceRequest,
 } from '../schemas/service.js';
 import {getChangedFields} from './changedFields.js';
-import {getService, type MemberActor, type ShopScope} from './shopScope.js';
+import {getService} from './guards.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 
 export function listServices(

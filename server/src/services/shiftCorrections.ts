@@ -15,13 +15,9 @@ import type {
   CorrectShiftRequest,
 } from '../schemas/shiftCorrection.js';
 import type {ShiftRecord} from '../schemas/timesheet.js';
-import {assertNoActiveTurn} from './breaks.js';
+import {assertNoActiveTurn, getActiveMember} from './guards.js';
 import {createReadScope, getRevision, getShift} from './shiftRecords.js';
-import {
-  getActiveMember,
-  type MemberActor,
-  type ShopScope,
-} from './shopScope.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 import {getStaffMember} from './timesheets.js';
 

@@ -11,9 +11,10 @@ import {
 } from '../domain/time.js';
 import {getAttentionReason} from '../domain/timesheet.js';
 import {getShiftMinutes} from '../domain/workedTime.js';
-import {ApiError, createNotFoundError} from '../errors.js';
+import {createNotFoundError} from '../errors.js';
 import type {Shift} from '../schemas/shift.js';
 import type {ShiftRecord} from '../schemas/timesheet.js';
+import {assertOwnerOrManager} from './guards.js';
 import type {MemberActor, ShopScope} from './shopScope.js';
 
 /** Open shifts and breaks are measured up to `now`. */
@@ -70,18 +71,12 @@ export async function getShift(
   return shift;
 }
 
-/** A technician reads her own shifts; a manager reads any shift of the shop. */
 export async function getPermittedShift(
   context: Context,
   actor: MemberActor,
   shiftId: string,
 ): Promise<ShiftRecord> {
   const shift = await getShift(createReadScope(context), actor, shiftId);
-  if (actor.role !== 'manager' && shift.membershipId !== actor.membershipId) {
-    throw new ApiError(
-      'FORBIDDEN',
-      `Shift ${shiftId} belongs to another technician.`,
-    );
-  }
+  assertOwnerOrManager(actor, shift);
   return shift;
 }

@@ -10,14 +10,10 @@ import {
 import {ApiError} from '../errors.js';
 import type {Acknowledgement} from '../schemas/common.js';
 import type {LocationFix, Shift} from '../schemas/shift.js';
-import {assertNoActiveTurn} from './breaks.js';
 import {closeBreak} from './breakTransitions.js';
+import {assertNoActiveTurn, getActiveMember} from './guards.js';
 import {getShift} from './shiftRecords.js';
-import {
-  getActiveMember,
-  type MemberActor,
-  type ShopScope,
-} from './shopScope.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 
 /** Returns the location columns of a shift, or throws if the geofence refuses `fix`. */

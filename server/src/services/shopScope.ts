@@ -1,8 +1,6 @@
 import type {Database} from '../db/database.js';
-import type {Member, ShopState} from '../domain/shopState.js';
-import {createNotFoundError} from '../errors.js';
+import type {ShopState} from '../domain/shopState.js';
 import type {AuditEvent} from '../schemas/audit.js';
-import type {Service} from '../schemas/service.js';
 
 /** The author of a change to a shop. `membershipId` is null for a job or an operator command. */
 export interface Actor {
@@ -24,23 +22,4 @@ export interface ShopScope {
   state: ShopState;
   /** An action that writes appends at least one event; without one the board is not broadcast. */
   events: AuditEvent[];
-}
-
-export function getActiveMember(
-  state: ShopState,
-  membershipId: string,
-): Member {
-  const member = state.members.find(({id}) => id === membershipId);
-  if (!member?.isActive) {
-    throw createNotFoundError('Active membership', membershipId);
-  }
-  return member;
-}
-
-export function getService(state: ShopState, serviceId: string): Service {
-  const service = state.services.find(({id}) => id === serviceId);
-  if (!service) {
-    throw createNotFoundError('Service', serviceId);
-  }
-  return service;
 }

@@ -14,6 +14,7 @@ import type {
   UpdateStaffRequest,
 } from '../schemas/staff.js';
 import {getChangedFields} from './changedFields.js';
+import {getService} from './guards.js';
 import {createAlreadyOnStaffError, generateInvite} from './invites.js';
 import {
   assertNotLastManager,
@@ -23,7 +24,7 @@ import {
   NO_INVITE,
   removeMembership,
 } from './memberships.js';
-import {getService, type MemberActor, type ShopScope} from './shopScope.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 import {createSignInCode, deleteSignInCode} from './signInCodes.js';
 

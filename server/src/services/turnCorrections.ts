@@ -2,13 +2,9 @@ import type {Context} from '../context.js';
 import {updateTurn} from '../db/turns.js';
 import {ApiError} from '../errors.js';
 import type {Turn} from '../schemas/turn.js';
-import {getAvailableMember, saveManualOrder} from './rotation.js';
-import {
-  getActiveMember,
-  getService,
-  type MemberActor,
-  type ShopScope,
-} from './shopScope.js';
+import {getActiveMember, getAvailableMember, getService} from './guards.js';
+import {saveManualOrder} from './rotation.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 import {
   createTurnStateError,

@@ -4,22 +4,19 @@ import {selectShopTurns, updateTurn} from '../db/turns.js';
 import type {ShopState} from '../domain/shopState.js';
 import {ApiError, createNotFoundError} from '../errors.js';
 import type {Turn} from '../schemas/turn.js';
+import {assertOwnerOrManager, getService} from './guards.js';
 import {saveManualOrder} from './rotation.js';
-import {getService, type MemberActor, type ShopScope} from './shopScope.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 
-export async function getTurn(
+export function getTurn(
   db: Database,
   shopId: string,
   turnId: string,
 ): Promise<Turn> {
-  const turn = await selectShopTurns(db, shopId)
+  return selectShopTurns(db, shopId)
     .where('id', '=', turnId)
-    .executeTakeFirst();
-  if (!turn) {
-    throw createNotFoundError('Turn', turnId);
-  }
-  return turn;
+    .executeTakeFirstOrThrow(() => createNotFoundError('Turn', turnId));
 }
 
 /** Returns the values of `turn` that its audit events store. */
@@ -53,7 +50,6 @@ export function createTurnStateError(turn: Turn, operation: string): ApiError {
   );
 }
 
-/** A technician acts on her own turns; a manager acts on any turn of the shop. */
 async function getPermittedTurn(
   {db, state}: ShopScope,
   actor: MemberActor,
@@ -62,12 +58,7 @@ async function getPermittedTurn(
   const turn =
     state.members.find(({activeTurn}) => activeTurn?.id === turnId)
       ?.activeTurn ?? (await getTurn(db, actor.shopId, turnId));
-  if (actor.role !== 'manager' && turn.membershipId !== actor.membershipId) {
-    throw new ApiError(
-      'FORBIDDEN',
-      `Turn ${turnId} belongs to another technician.`,
-    );
-  }
+  assertOwnerOrManager(actor, turn);
   return turn;
 }
 

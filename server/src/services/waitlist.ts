@@ -13,14 +13,10 @@ import type {
   AddWaitlistEntryRequest,
   UpdateWaitlistEntryRequest,
 } from '../schemas/waitlist.js';
-import {assertServiceIsOffered, createTurn} from './assignment.js';
+import {createTurn} from './assignment.js';
 import {getChangedFields} from './changedFields.js';
-import {
-  getActiveMember,
-  getService,
-  type MemberActor,
-  type ShopScope,
-} from './shopScope.js';
+import {assertServiceIsOffered, getActiveMember, getService} from './guards.js';
+import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
 
 const MAX_WAITLIST_LENGTH = 50;
@@ -32,14 +28,12 @@ function selectEntries({db, state}: ShopScope) {
     .where('shopId', '=', state.shop.id);
 }
 
-async function getEntry(scope: ShopScope, entryId: string) {
-  const entry = await selectEntries(scope)
+function getEntry(scope: ShopScope, entryId: string) {
+  return selectEntries(scope)
     .where('id', '=', entryId)
-    .executeTakeFirst();
-  if (!entry) {
-    throw createNotFoundError('Waitlist entry', entryId);
-  }
-  return entry;
+    .executeTakeFirstOrThrow(() =>
+      createNotFoundError('Waitlist entry', entryId),
+    );
 }
 
 function assertEntryIsOpen({state}: ShopScope, entryId: string): void {
