@@ -1,4 +1,5 @@
 import {expressionBuilder, type Updateable} from 'kysely';
+import {createNotFoundError} from '../errors.js';
 import type {Membership} from '../schemas/staff.js';
 import type {Database} from './database.js';
 import type {DB, Memberships} from './generatedTypes.js';
@@ -26,6 +27,34 @@ export function selectStaff(db: Database, shopId: string) {
     .select(MEMBERSHIP_COLUMNS)
     .where('shopId', '=', shopId)
     .where('removedAt', 'is', null);
+}
+
+/** Includes removed members, whose names stay in the history and whose hours remain payable. */
+function selectMemberSummaries(db: Database, shopId: string) {
+  return db
+    .selectFrom('memberships')
+    .select([
+      'id as membershipId',
+      'displayName',
+      eb('status', '=', 'active').$castTo<boolean>().as('isActive'),
+    ])
+    .where('shopId', '=', shopId);
+}
+
+export function loadMemberSummaries(db: Database, shopId: string) {
+  return selectMemberSummaries(db, shopId).orderBy('id').execute();
+}
+
+export function getMemberSummary(
+  db: Database,
+  shopId: string,
+  membershipId: string,
+) {
+  return selectMemberSummaries(db, shopId)
+    .where('id', '=', membershipId)
+    .executeTakeFirstOrThrow(() =>
+      createNotFoundError('Membership', membershipId),
+    );
 }
 
 export function updateMembership(

@@ -1,22 +1,10 @@
 import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
 import type {JsonObject} from '../db/generatedTypes.js';
+import {loadMemberSummaries} from '../db/memberships.js';
 import {getBusinessDay} from '../domain/time.js';
 import {SHARED_ACTIONS, sharedChangeSchema} from '../schemas/audit.js';
 import type {History, HistoryMember} from '../schemas/history.js';
 import type {MemberActor} from './shopScope.js';
-
-/** Includes removed members, whose names stay in the history. */
-async function loadMembersById(db: Database, shopId: string) {
-  const members = await db
-    .selectFrom('memberships')
-    .select(['id as membershipId', 'displayName'])
-    .where('shopId', '=', shopId)
-    .execute();
-  return new Map<string | null, HistoryMember>(
-    members.map(member => [member.membershipId, member]),
-  );
-}
 
 export async function getHistory(
   {db, clock}: Context,
@@ -34,7 +22,10 @@ export async function getHistory(
     .limit(limit + 1)
     .$narrowType<{details: JsonObject}>()
     .execute();
-  const membersById = await loadMembersById(db, shopId);
+  const members = await loadMemberSummaries(db, shopId);
+  const membersById = new Map<string | null, HistoryMember>(
+    members.map(member => [member.membershipId, member]),
+  );
   const findMember = (id: string | null) => membersById.get(id) ?? null;
 
   const entries = events.slice(0, limit).map(event => {

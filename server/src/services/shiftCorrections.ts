@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {getMemberSummary} from '../db/memberships.js';
 import {insertCorrection} from '../db/shiftCorrections.js';
 import {loadAdjacentShifts, replaceBreaks} from '../db/shifts.js';
 import {attachContainedTurns} from '../db/turns.js';
@@ -19,7 +20,6 @@ import {assertNoActiveTurn, getActiveMember} from './guards.js';
 import {createReadScope, getRevision, getShift} from './shiftRecords.js';
 import type {MemberActor, ShopScope} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';
-import {getStaffMember} from './timesheets.js';
 
 /** Returns the times to store, or throws. `stored` is null for a new shift. */
 export async function resolveTimes(
@@ -128,7 +128,7 @@ export function addShift(
   {membershipId, reason, ...requested}: AddShiftRequest,
 ): Promise<ShiftRecord> {
   return runShopTransaction(context, actor, async scope => {
-    await getStaffMember(scope.db, actor.shopId, membershipId);
+    await getMemberSummary(scope.db, actor.shopId, membershipId);
     const times = await resolveTimes(scope, membershipId, requested, null);
     const {id} = await scope.db
       .insertInto('shifts')

@@ -1,4 +1,5 @@
 import type {Context} from '../context.js';
+import {getMemberSummary} from '../db/memberships.js';
 import {getBusinessDay, isSameMinute} from '../domain/time.js';
 import {getAttentionReason} from '../domain/timesheet.js';
 import {getShiftMinutes} from '../domain/workedTime.js';
@@ -8,7 +9,6 @@ import type {ShiftPreview} from '../schemas/timesheet.js';
 import {resolveTimes} from './shiftCorrections.js';
 import {createReadScope, getShift} from './shiftRecords.js';
 import type {MemberActor} from './shopScope.js';
-import {getStaffMember} from './timesheets.js';
 
 /** Applies the rules of `correctShift` and `addShift`, so an editor shows the minutes that saving would give. */
 export async function previewShift(
@@ -17,7 +17,7 @@ export async function previewShift(
   {membershipId, shiftId, ...requested}: PreviewShiftRequest,
 ): Promise<ShiftPreview> {
   const scope = createReadScope(context);
-  await getStaffMember(scope.db, actor.shopId, membershipId);
+  await getMemberSummary(scope.db, actor.shopId, membershipId);
   const stored = shiftId ? await getShift(scope, actor, shiftId) : null;
   if (stored && stored.membershipId !== membershipId) {
     throw createNotFoundError('Shift', stored.id);

@@ -6,6 +6,7 @@ import {
   updateMembership,
 } from '../db/memberships.js';
 import {sendNotification} from '../db/notifications.js';
+import {compareDisplayNames} from '../domain/displayNames.js';
 import {ApiError} from '../errors.js';
 import type {
   AddStaffRequest,
@@ -38,7 +39,7 @@ export async function listStaff(
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  return staff.sort((a, b) => a.displayName.localeCompare(b.displayName, 'en'));
+  return staff.sort(compareDisplayNames);
 }
 
 async function assertCanAddStaff(

@@ -1,9 +1,10 @@
 import type {Context} from '../context.js';
 import type {Database} from '../db/database.js';
+import {getMemberSummary, loadMemberSummaries} from '../db/memberships.js';
+import {compareDisplayNames} from '../domain/displayNames.js';
 import {type DateRange, listDates} from '../domain/time.js';
 import {groupShiftsByDate} from '../domain/timesheet.js';
 import {sumShifts} from '../domain/workedTime.js';
-import {createNotFoundError} from '../errors.js';
 import type {
   ShiftRecord,
   StaffTimesheet,
@@ -12,49 +13,17 @@ import type {
 import {createReadScope, listShifts} from './shiftRecords.js';
 import type {MemberActor} from './shopScope.js';
 
-const nameCollator = new Intl.Collator('en');
-
-/** Includes inactive and removed members, whose hours remain payable. */
-function selectStaff(db: Database, shopId: string) {
-  return db
-    .selectFrom('memberships')
-    .select(eb => [
-      'id as membershipId',
-      'displayName',
-      eb('status', '=', 'active').$castTo<boolean>().as('isActive'),
-    ])
-    .where('shopId', '=', shopId);
-}
-
-export async function getStaffMember(
-  db: Database,
-  shopId: string,
-  membershipId: string,
-) {
-  const member = await selectStaff(db, shopId)
-    .where('id', '=', membershipId)
-    .executeTakeFirst();
-  if (!member) {
-    throw createNotFoundError('Membership', membershipId);
-  }
-  return member;
-}
-
 /** Returns every member of the shop, in order of name, with her part of `shifts`. */
 export async function groupShiftsByMember(
   db: Database,
   shopId: string,
   shifts: ShiftRecord[],
 ) {
-  const members = await selectStaff(db, shopId).orderBy('id').execute();
-  return members
-    .sort((a, b) => nameCollator.compare(a.displayName, b.displayName))
-    .map(member => ({
-      ...member,
-      shifts: shifts.filter(
-        shift => shift.membershipId === member.membershipId,
-      ),
-    }));
+  const members = await loadMemberSummaries(db, shopId);
+  return members.sort(compareDisplayNames).map(member => ({
+    ...member,
+    shifts: shifts.filter(shift => shift.membershipId === member.membershipId),
+  }));
 }
 
 export async function getTimesheet(
@@ -94,7 +63,7 @@ export async function getStaffTimesheet(
   range: DateRange,
 ): Promise<StaffTimesheet> {
   const scope = createReadScope(context);
-  const member = await getStaffMember(scope.db, actor.shopId, membershipId);
+  const member = await getMemberSummary(scope.db, actor.shopId, membershipId);
   const shifts = await listShifts(scope, actor, {membershipId, range});
   return {
     ...member,
