@@ -47,7 +47,7 @@ export const FIELD_ISSUES = ['too_small', 'too_big', 'invalid'] as const;
 
 export type FieldIssue = (typeof FIELD_ISSUES)[number];
 
-export interface ErrorDetails {
+interface ErrorDetails {
   fields?: Record<string, FieldIssue>;
   distanceM?: number;
   radiusM?: number;
@@ -71,4 +71,14 @@ export class ApiError extends Error {
 
 export function createNotFoundError(entityName: string, id: string): ApiError {
   return new ApiError('NOT_FOUND', `${entityName} ${id} does not exist.`);
+}
+
+export function createFieldError(
+  code: ErrorCode,
+  path: string,
+  problem: string,
+): ApiError {
+  return new ApiError(code, `${path} ${problem}.`, {
+    fields: {[path]: 'invalid'},
+  });
 }

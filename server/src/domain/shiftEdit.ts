@@ -1,4 +1,4 @@
-import {ApiError, type ErrorCode} from '../errors.js';
+import {createFieldError} from '../errors.js';
 import type {Break, Shift} from '../schemas/shift.js';
 import type {CorrectShiftRequest} from '../schemas/shiftCorrection.js';
 import {getEarliest, isSameMinute} from './time.js';
@@ -16,16 +16,6 @@ export interface EditedBreak extends Omit<Break, 'id' | 'shiftId'> {
 }
 
 export type EditedTimes = ClockTimes & {breaks: EditedBreak[]};
-
-export function createFieldError(
-  code: ErrorCode,
-  path: string,
-  problem: string,
-): ApiError {
-  return new ApiError(code, `${path} ${problem}.`, {
-    fields: {[path]: 'invalid'},
-  });
-}
 
 function findStoredBreak(stored: StoredTimes | null, id: string | undefined) {
   return stored?.breaks.find(shiftBreak => shiftBreak.id === id);
@@ -134,7 +124,7 @@ function buildBreak(
 
 /**
  * Returns the times to store. Automatic breaks keep accruing after a forgotten
- * clock-out, so `clockOutAt` cuts off the unedited ones. It also ends the open break.
+ * clock-out, so `clockOutAt` truncates the unedited ones. It also ends the open break.
  */
 export function applyShiftEdit(
   requested: RequestedTimes,
@@ -163,4 +153,27 @@ export function applyShiftEdit(
   });
   breaks.sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
   return {clockInAt, clockOutAt, breaks};
+}
+
+/** Returns the stored breaks that `applyShiftEdit` removed, or ended early, at `clockOutAt`. */
+export function findTruncatedBreaks(
+  requested: RequestedTimes,
+  {clockOutAt, breaks}: EditedTimes,
+) {
+  const isAtClockOut = (time: Date | null) =>
+    time !== null && clockOutAt !== null && isSameMinute(time, clockOutAt);
+  const droppedBreakIds: string[] = [];
+  const shortenedBreakIds: string[] = [];
+  for (const {id, endAt} of requested.breaks) {
+    if (!id) {
+      continue;
+    }
+    const editedBreak = breaks.find(shiftBreak => shiftBreak.id === id);
+    if (!editedBreak) {
+      droppedBreakIds.push(id);
+    } else if (isAtClockOut(editedBreak.endAt) && !isAtClockOut(endAt)) {
+      shortenedBreakIds.push(id);
+    }
+  }
+  return {droppedBreakIds, shortenedBreakIds};
 }

@@ -1,9 +1,5 @@
-import {
-  type ClockTimes,
-  createFieldError,
-  type EditedBreak,
-  type EditedTimes,
-} from './shiftEdit.js';
+import {createFieldError} from '../errors.js';
+import type {ClockTimes, EditedBreak, EditedTimes} from './shiftEdit.js';
 
 /** A null `endAt` means that the interval is still open. */
 type Interval = Pick<EditedBreak, 'startAt' | 'endAt'>;

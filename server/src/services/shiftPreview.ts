@@ -1,6 +1,7 @@
 import type {Context} from '../context.js';
 import {getMemberSummary} from '../db/memberships.js';
-import {getBusinessDay, isSameMinute} from '../domain/time.js';
+import {findTruncatedBreaks} from '../domain/shiftEdit.js';
+import {getBusinessDay} from '../domain/time.js';
 import {getAttentionReason} from '../domain/timesheet.js';
 import {getShiftMinutes} from '../domain/workedTime.js';
 import {createNotFoundError} from '../errors.js';
@@ -24,27 +25,10 @@ export async function previewShift(
   }
   const times = await resolveTimes(scope, membershipId, requested, stored);
 
-  const droppedBreakIds = [];
-  const shortenedBreakIds = [];
-  for (const {id, endAt} of requested.breaks) {
-    const result = times.breaks.find(shiftBreak => shiftBreak.id === id);
-    const isEndedByClockOut =
-      result?.endAt &&
-      times.clockOutAt &&
-      isSameMinute(result.endAt, times.clockOutAt) &&
-      !(endAt && isSameMinute(endAt, result.endAt));
-    if (id && !result) {
-      droppedBreakIds.push(id);
-    } else if (id && isEndedByClockOut) {
-      shortenedBreakIds.push(id);
-    }
-  }
-
   const today = getBusinessDay(scope.now, actor.timeZone);
   return {
     ...getShiftMinutes(times, scope.now),
     attentionReason: getAttentionReason(times, scope.now, today.startAt),
-    droppedBreakIds,
-    shortenedBreakIds,
+    ...findTruncatedBreaks(requested, times),
   };
 }

@@ -48,7 +48,7 @@ test('a preview gives the minutes that the correction stores', async ({
   );
 });
 
-test('a preview names the automatic breaks that the clock-out cuts off', async ({
+test('a preview names the automatic breaks that the clock-out truncates', async ({
   shop,
 }) => {
   const shift = await createForgottenShift(shop);
