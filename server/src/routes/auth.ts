@@ -8,7 +8,7 @@ import {
 } from '../schemas/auth.js';
 import {
   changePassword,
-  register,
+  registerUser,
   resetPassword,
   signIn,
   signOut,
@@ -26,7 +26,8 @@ export const authRoutes = [
       response: sessionTokenSchema,
       status: 201,
     },
-    ({context, body, clientAddress}) => register(context, body, clientAddress),
+    ({context, body, clientAddress}) =>
+      registerUser(context, body, clientAddress),
   ),
   defineRoute(
     {

@@ -3,16 +3,17 @@ import {accountRoutes} from './account.js';
 import {authRoutes} from './auth.js';
 import {boardRoutes} from './board.js';
 import {breakRoutes} from './breaks.js';
-import {correctionRoutes} from './corrections.js';
 import {deviceRoutes} from './devices.js';
 import {healthRoutes} from './health.js';
 import {historyRoutes} from './history.js';
 import {serviceRoutes} from './services.js';
+import {shiftRecordRoutes} from './shiftRecords.js';
 import {shiftRoutes} from './shifts.js';
-import {timesheetRoutes} from './timesheets.js';
-import {todayRoutes} from './today.js';
 import {shopRoutes} from './shops.js';
 import {staffRoutes} from './staff.js';
+import {timesheetRoutes} from './timesheets.js';
+import {todayRoutes} from './today.js';
+import {turnCorrectionRoutes} from './turnCorrections.js';
 import {turnRoutes} from './turns.js';
 import {waitlistRoutes} from './waitlist.js';
 
@@ -27,9 +28,10 @@ export const routes: Route[] = [
   ...boardRoutes,
   ...turnRoutes,
   ...waitlistRoutes,
-  ...correctionRoutes,
+  ...turnCorrectionRoutes,
   ...historyRoutes,
   ...shiftRoutes,
+  ...shiftRecordRoutes,
   ...breakRoutes,
   ...todayRoutes,
   ...timesheetRoutes,

@@ -87,7 +87,7 @@ async function savePasswordHash(
     .execute();
 }
 
-export async function register(
+export async function registerUser(
   context: Context,
   {email, password}: Credentials,
   clientAddress: string,

@@ -1,7 +1,7 @@
 import type {Context} from '../context.js';
 import {findByIdempotencyKey} from '../db/idempotency.js';
 import type {CreditAdjustment} from '../schemas/board.js';
-import type {AdjustCreditRequest} from '../schemas/corrections.js';
+import type {AdjustCreditRequest} from '../schemas/turnCorrection.js';
 import {getActiveMember} from './guards.js';
 import type {MemberActor} from './shopScope.js';
 import {runShopTransaction} from './shopTransaction.js';

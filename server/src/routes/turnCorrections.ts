@@ -5,7 +5,7 @@ import {
   adjustCreditSchema,
   changeTurnServiceSchema,
   reassignTurnSchema,
-} from '../schemas/corrections.js';
+} from '../schemas/turnCorrection.js';
 import {turnSchema} from '../schemas/turn.js';
 import {adjustCredit} from '../services/creditAdjustments.js';
 import {
@@ -21,7 +21,7 @@ const turnCorrectionContract = {
   response: turnSchema,
 } as const;
 
-export const correctionRoutes = [
+export const turnCorrectionRoutes = [
   defineRoute(
     {
       operationId: 'reassignTurn',
