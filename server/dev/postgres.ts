@@ -12,7 +12,7 @@ dotenv.config({
 });
 
 /** Takes only the server's address and login from `DATABASE_URL`; its database name is replaced. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
   url.username ||= process.env.PGUSER ?? userInfo().username;
   url.pathname = databaseName;

@@ -15,7 +15,7 @@ import {RunningClock} from './runningClock.js';
 
 const HOST = '127.0.0.1';
 
-export interface TestServer {
+interface TestServer {
   url: string;
   context: Context;
   clock: RunningClock;

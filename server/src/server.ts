@@ -21,7 +21,7 @@ interface ServerOptions {
   isDeadlineJobEnabled?: boolean;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests in progress and closes every socket. It leaves the context open. */
   stop(): Promise<void>;

@@ -9,7 +9,7 @@ interface Coordinates {
   lng: number;
 }
 
-export interface GeofenceCheck {
+interface GeofenceCheck {
   result: 'ACCEPTED' | 'LOW_ACCURACY' | 'OUT_OF_ZONE';
   distanceM: number;
 }

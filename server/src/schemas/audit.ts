@@ -86,10 +86,10 @@ export const SHARED_ACTIONS = sharedChangeSchema.options.flatMap<string>(
   ({shape: {action}}) => ('options' in action ? action.options : action.value),
 );
 
-export type SharedChange = z.infer<typeof sharedChangeSchema>;
+type SharedChange = z.infer<typeof sharedChangeSchema>;
 
 /** The changes that are audited but omitted from the shared history. */
-export type PrivateChange =
+type PrivateChange =
   | {action: 'shop.created' | 'shop.updated'}
   | {action: 'service.created' | 'service.updated'; serviceId: string}
   | {action: 'staff.added' | 'staff.invited' | 'staff.joined'}

@@ -4,7 +4,7 @@ import {serviceSchema} from './service.js';
 import {breakSchema} from './shift.js';
 import {turnSchema, turnSourceSchema} from './turn.js';
 
-export const positionReasonSchema = z
+const positionReasonSchema = z
   .enum([
     'moved_by_manager',
     'fewer_turns',
@@ -14,7 +14,7 @@ export const positionReasonSchema = z
   ])
   .meta({id: 'PositionReason'});
 
-export const finishedTurnSchema = turnSchema
+const finishedTurnSchema = turnSchema
   .pick({
     id: true,
     serviceId: true,
@@ -36,7 +36,7 @@ export const creditAdjustmentSchema = z
   })
   .meta({id: 'CreditAdjustment'});
 
-export const turnRecordSchema = z
+const turnRecordSchema = z
   .object({
     membershipId: idSchema,
     displayName: z.string(),
@@ -51,7 +51,7 @@ export const turnRecordSchema = z
   })
   .meta({id: 'TurnRecord'});
 
-export const rotationEntrySchema = z
+const rotationEntrySchema = z
   .object({
     ...turnRecordSchema.shape,
     shopId: idSchema,
@@ -92,7 +92,7 @@ export const waitlistEntrySchema = z
   })
   .meta({id: 'WaitlistEntry'});
 
-export const waitingCustomerSchema = z
+const waitingCustomerSchema = z
   .object({
     ...waitlistEntrySchema.shape,
     proposedMembershipId: idSchema
@@ -104,7 +104,7 @@ export const waitingCustomerSchema = z
   })
   .meta({id: 'WaitingCustomer'});
 
-export const boardServiceSchema = z
+const boardServiceSchema = z
   .object({
     ...serviceSchema.shape,
     proposedMembershipId: idSchema

@@ -3,7 +3,7 @@ import {boardSchema} from './board.js';
 import {idSchema, instantSchema} from './common.js';
 import {breakKindSchema} from './shift.js';
 
-export const boardEventSchema = z
+const boardEventSchema = z
   .object({
     type: z.enum(['turn.assigned', 'turn.updated', 'rotation.changed']),
     shopId: idSchema,
@@ -13,7 +13,7 @@ export const boardEventSchema = z
   .meta({id: 'BoardEvent'});
 
 /** Carries data only; the app writes the notification in the user's language. */
-export const pushPayloadSchema = z
+const pushPayloadSchema = z
   .discriminatedUnion('type', [
     z.object({
       type: z.enum(['turn.assigned', 'turn.cancelled']),

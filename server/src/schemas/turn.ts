@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {createTextSchema, idSchema, instantSchema} from './common.js';
 
-export const turnStatusSchema = z
+const turnStatusSchema = z
   .enum(['assigned', 'in_progress', 'done', 'cancelled'])
   .meta({id: 'TurnStatus'});
 
