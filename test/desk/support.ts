@@ -46,6 +46,7 @@ export function buildOffDutyRecord(values = {}) {
     finishedTurns: [],
     adjustments: [],
     excludedServiceIds: [],
+    isReassignable: true,
     ...values,
   };
 }

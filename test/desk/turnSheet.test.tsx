@@ -153,7 +153,24 @@ test('reassigning a finished turn shows both resulting counts', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a finished turn cannot move to someone who has not worked today', async () => {
+test('a finished turn is not offered to someone who has not worked today', async () => {
+  const absent = buildOffDutyRecord({
+    membershipId: 'yen',
+    displayName: 'Yen',
+    isReassignable: false,
+  });
+  await openTurnSheet({
+    rotation: [buildEntry(ONE_TURN)],
+    offDuty: [buildOffDutyRecord(), absent],
+  });
+
+  await press(/^Gel Manicure/);
+  await press('Reassign');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Amy Le/);
+});
+
+test('a reassignment that is refused with NOT_CLOCKED_IN names the technician', async () => {
   const {server} = await openTurnSheet({
     rotation: [buildEntry(ONE_TURN)],
     offDuty: [buildOffDutyRecord()],

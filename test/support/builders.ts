@@ -87,6 +87,7 @@ export function buildEntry(values = {}): RotationEntry {
     finishedTurns: [],
     adjustments: [],
     excludedServiceIds: [],
+    isReassignable: true,
     shiftId: 'shift',
     clockInAt: getInstant(-60),
     clockInDate: '2027-01-09',

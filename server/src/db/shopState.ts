@@ -32,6 +32,13 @@ function selectMembers(shopId: string, day: Period) {
   return builder
     .selectFrom('memberships')
     .select(['id', 'displayName', 'status', 'excludedServiceIds'])
+    .select(eb =>
+      eb
+        .selectFrom('shifts')
+        .select(({fn}) => fn.max('clockOutAt').as('at'))
+        .whereRef('membershipId', '=', 'memberships.id')
+        .as('lastClockOutAt'),
+    )
     .where('shopId', '=', shopId)
     .where(eb =>
       eb.or([eb('removedAt', 'is', null), eb('removedAt', '>=', day.startAt)]),
@@ -183,6 +190,9 @@ function parseMember(row: StateRow, member: StateRow['members'][0]): Member {
     isActive: member.status === 'active',
     excludedServiceIds: member.excludedServiceIds,
     openShift: openShift ? parseOpenShift(openShift) : null,
+    lastClockOutAt: member.lastClockOutAt
+      ? new Date(member.lastClockOutAt)
+      : null,
     activeTurn: activeTurn
       ? {
           ...activeTurn,

@@ -10,7 +10,7 @@ import {
   type Member,
   type ShopState,
 } from './shopState.js';
-import {getBusinessDate, getLatest} from './time.js';
+import {type BusinessDay, getBusinessDate, getLatest} from './time.js';
 import {
   createDurationLookup,
   type DurationLookup,
@@ -18,10 +18,21 @@ import {
   getExpectedFreeAt,
 } from './waitlist.js';
 
-function buildTurnRecord(member: Member): TurnRecord {
+function hasShiftOn(
+  {openShift, lastClockOutAt}: Member,
+  day: BusinessDay,
+): boolean {
+  return (
+    openShift !== null ||
+    (lastClockOutAt !== null && lastClockOutAt > day.startAt)
+  );
+}
+
+function buildTurnRecord(member: Member, day: BusinessDay): TurnRecord {
   return {
     membershipId: member.id,
     displayName: member.displayName,
+    isReassignable: member.isActive && hasShiftOn(member, day),
     turnsToday: member.finishedTurns.length,
     turnCredit: getTurnCredit(member),
     lastTurnEndedAt: getLastTurnEndedAt(member),
@@ -72,7 +83,7 @@ function buildRotation(
         : getReturnPosition(member, availableKeys, manualOrder, now),
       expectedFreeAt: getExpectedFreeAt(member, getDurationMin, now),
       // V8 is far slower when properties follow a spread.
-      ...buildTurnRecord(member),
+      ...buildTurnRecord(member, day),
     };
   });
 }
@@ -93,7 +104,9 @@ export function buildBoard(state: ShopState, now: Date): Board {
     serverTime: now,
     businessDate: state.day.date,
     rotation: buildRotation(state, rotation, getDurationMin, now),
-    offDuty: state.members.filter(isListedOffDuty).map(buildTurnRecord),
+    offDuty: state.members
+      .filter(isListedOffDuty)
+      .map(member => buildTurnRecord(member, state.day)),
     activeTurns: rotation
       .flatMap(member => member.activeTurn ?? [])
       .sort((a, b) => b.assignedAt.getTime() - a.assignedAt.getTime()),

@@ -35,6 +35,7 @@ export interface Member {
   isActive: boolean;
   excludedServiceIds: string[];
   openShift: OpenShift | null;
+  lastClockOutAt: Date | null;
   activeTurn: Turn | null;
   /** Today's finished turns, in order of `endedAt`. */
   finishedTurns: FinishedTurn[];

@@ -48,6 +48,11 @@ const turnRecordSchema = z
     finishedTurns: z.array(finishedTurnSchema),
     adjustments: z.array(creditAdjustmentSchema),
     excludedServiceIds: z.array(idSchema),
+    isReassignable: z
+      .boolean()
+      .describe(
+        'True if a finished turn can move to this member, who must be active and have a shift today.',
+      ),
   })
   .meta({id: 'TurnRecord'});
 

@@ -31,13 +31,13 @@ export function listRecordedTurns({
   return finishedTurns.map(turn => ({...turn, membershipId}));
 }
 
-/** An active turn needs an available technician; a finished one can move to anyone. */
+/** An active turn needs an available technician; a finished one can move to anyone who worked today. */
 export function getReassignCandidates(
   {rotation, offDuty}: Board,
   turn: CorrectableTurn,
 ): TurnRecord[] {
   const records = turn.endedAt
-    ? [...rotation, ...offDuty]
+    ? [...rotation, ...offDuty].filter(record => record.isReassignable)
     : rotation.filter(isAvailable);
   return records.filter(({membershipId}) => membershipId !== turn.membershipId);
 }
