@@ -1,7 +1,7 @@
 import type {Context} from '../../src/context.js';
 import {addDays, addMinutes, getBusinessDate} from '../../src/domain/time.js';
-import {correctShift} from '../../src/services/shiftCorrections.js';
-import {listShifts} from '../../src/services/shiftRecords.js';
+import {correctShift} from '../../src/services/shifts/shiftCorrections.js';
+import {listShifts} from '../../src/services/shifts/shiftRecords.js';
 import {ManualClock} from '../manualClock.js';
 import {getActor, MEMBERSHIP_IDS} from './catalog.js';
 

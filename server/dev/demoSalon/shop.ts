@@ -1,6 +1,6 @@
 import type {Database} from '../../src/db/database.js';
 import {addMinutes} from '../../src/domain/time.js';
-import {hashSecret} from '../../src/services/secrets.js';
+import {hashSecret} from '../../src/services/accounts/secrets.js';
 import {
   EXCLUDED_SERVICE_IDS,
   type MemberKey,

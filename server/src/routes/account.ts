@@ -4,8 +4,8 @@ import {
   deleteAccountSchema,
   joinShopSchema,
 } from '../schemas/account.js';
-import {deleteAccount, getAccount} from '../services/account.js';
-import {joinShop} from '../services/invites.js';
+import {deleteAccount, getAccount} from '../services/accounts/account.js';
+import {joinShop} from '../services/staff/invites.js';
 
 export const accountRoutes = [
   defineRoute(

@@ -12,7 +12,7 @@ import {
   resetPassword,
   signIn,
   signOut,
-} from '../services/auth.js';
+} from '../services/accounts/auth.js';
 
 export const authRoutes = [
   defineRoute(

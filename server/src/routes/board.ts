@@ -1,7 +1,7 @@
 import {defineRoute} from '../http/route.js';
 import {boardSchema, moveTechnicianSchema} from '../schemas/board.js';
 import {getBoard} from '../services/board.js';
-import {moveTechnician} from '../services/rotation.js';
+import {moveTechnician} from '../services/turns/rotation.js';
 
 export const boardRoutes = [
   defineRoute(

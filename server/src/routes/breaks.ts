@@ -1,7 +1,7 @@
 import {defineRoute} from '../http/route.js';
 import {acknowledgementSchema, idParamsSchema} from '../schemas/common.js';
 import {breakSchema} from '../schemas/shift.js';
-import {endBreak, startBreak} from '../services/breaks.js';
+import {endBreak, startBreak} from '../services/shifts/breaks.js';
 
 export const breakRoutes = [
   defineRoute(

@@ -1,6 +1,6 @@
 import {defineRoute} from '../http/route.js';
 import {registerDeviceSchema} from '../schemas/device.js';
-import {registerDevice} from '../services/devices.js';
+import {registerDevice} from '../services/accounts/devices.js';
 
 export const deviceRoutes = [
   defineRoute(

@@ -1,6 +1,6 @@
 import {defineRoute} from '../http/route.js';
 import {historyQuerySchema, historySchema} from '../schemas/history.js';
-import {getHistory} from '../services/history.js';
+import {getHistory} from '../services/turns/history.js';
 
 export const historyRoutes = [
   defineRoute(

@@ -12,7 +12,7 @@ import {
   createServices,
   listServices,
   updateService,
-} from '../services/serviceCatalog.js';
+} from '../services/shops/serviceCatalog.js';
 
 export const serviceRoutes = [
   defineRoute(

@@ -7,10 +7,10 @@ import {
 } from '../schemas/shiftCorrection.js';
 import {shiftPreviewSchema, shiftRecordSchema} from '../schemas/timesheet.js';
 import {currentShiftSchema} from '../schemas/today.js';
-import {addShift, correctShift} from '../services/shiftCorrections.js';
-import {previewShift} from '../services/shiftPreview.js';
-import {getPermittedShift} from '../services/shiftRecords.js';
-import {getCurrentShift} from '../services/today.js';
+import {addShift, correctShift} from '../services/shifts/shiftCorrections.js';
+import {previewShift} from '../services/shifts/shiftPreview.js';
+import {getPermittedShift} from '../services/shifts/shiftRecords.js';
+import {getCurrentShift} from '../services/timesheets/today.js';
 
 export const shiftRecordRoutes = [
   // Precedes `/shifts/:id`, which would otherwise match this path.

@@ -5,7 +5,7 @@ import {
   shiftSchema,
   staffClockInSchema,
 } from '../schemas/shift.js';
-import {clockIn, clockOut} from '../services/shifts.js';
+import {clockIn, clockOut} from '../services/shifts/shifts.js';
 
 export const shiftRoutes = [
   defineRoute(

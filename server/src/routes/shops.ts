@@ -7,7 +7,7 @@ import {
   timeZoneSchema,
   updateShopSchema,
 } from '../schemas/shop.js';
-import {createShop, updateShop} from '../services/shops.js';
+import {createShop, updateShop} from '../services/shops/shops.js';
 
 export const shopRoutes = [
   defineRoute(

@@ -8,14 +8,14 @@ import {
   signInCodeSchema,
   updateStaffSchema,
 } from '../schemas/staff.js';
-import {issueInviteCode, withdrawInvite} from '../services/invites.js';
+import {issueInviteCode, withdrawInvite} from '../services/staff/invites.js';
 import {
   addStaff,
   issueSignInCode,
   listStaff,
   removeStaff,
   updateStaff,
-} from '../services/staff.js';
+} from '../services/staff/staff.js';
 
 export const staffRoutes = [
   defineRoute(

@@ -7,8 +7,11 @@ import {
   staffTimesheetSchema,
   timesheetSchema,
 } from '../schemas/timesheet.js';
-import {exportTimesheet} from '../services/timesheetExport.js';
-import {getStaffTimesheet, getTimesheet} from '../services/timesheets.js';
+import {exportTimesheet} from '../services/timesheets/timesheetExport.js';
+import {
+  getStaffTimesheet,
+  getTimesheet,
+} from '../services/timesheets/timesheets.js';
 
 export const timesheetRoutes = [
   defineRoute(

@@ -1,6 +1,6 @@
 import {defineRoute} from '../http/route.js';
 import {todayQuerySchema, todaySchema} from '../schemas/today.js';
-import {getToday} from '../services/today.js';
+import {getToday} from '../services/timesheets/today.js';
 
 export const todayRoutes = [
   defineRoute(

@@ -1,18 +1,18 @@
 import {defineRoute} from '../http/route.js';
 import {creditAdjustmentSchema} from '../schemas/board.js';
 import {idempotencyHeadersSchema, idParamsSchema} from '../schemas/common.js';
+import {turnSchema} from '../schemas/turn.js';
 import {
   adjustCreditSchema,
   changeTurnServiceSchema,
   reassignTurnSchema,
 } from '../schemas/turnCorrection.js';
-import {turnSchema} from '../schemas/turn.js';
-import {adjustCredit} from '../services/creditAdjustments.js';
+import {adjustCredit} from '../services/turns/creditAdjustments.js';
 import {
   changeTurnService,
   reassignTurn,
   reopenTurn,
-} from '../services/turnCorrections.js';
+} from '../services/turns/turnCorrections.js';
 
 const turnCorrectionContract = {
   method: 'post',

@@ -1,8 +1,13 @@
 import {defineRoute} from '../http/route.js';
 import {idempotencyHeadersSchema, idParamsSchema} from '../schemas/common.js';
 import {assignTurnSchema, turnSchema} from '../schemas/turn.js';
-import {assignTurn} from '../services/assignment.js';
-import {cancelTurn, finishTurn, getTurn, startTurn} from '../services/turns.js';
+import {assignTurn} from '../services/turns/assignment.js';
+import {
+  cancelTurn,
+  finishTurn,
+  getTurn,
+  startTurn,
+} from '../services/turns/turns.js';
 
 const turnContract = {params: idParamsSchema, response: turnSchema};
 

@@ -12,7 +12,7 @@ import {
   assignWaitlistEntry,
   removeWaitlistEntry,
   updateWaitlistEntry,
-} from '../services/waitlist.js';
+} from '../services/turns/waitlist.js';
 
 export const waitlistRoutes = [
   defineRoute(

@@ -5,8 +5,8 @@ import {saveShop} from '../db/shops.js';
 import {ApiError} from '../errors.js';
 import type {Shop} from '../schemas/shop.js';
 import type {SignInCode} from '../schemas/staff.js';
+import {createSignInCode} from './accounts/signInCodes.js';
 import {runShopTransaction} from './shopTransaction.js';
-import {createSignInCode} from './signInCodes.js';
 
 export function listShops({db}: Context) {
   return db

@@ -2,9 +2,9 @@ import {expect} from 'vitest';
 import {getActor} from '../../dev/demoSalon/catalog.js';
 import {seedDemoSalon} from '../../dev/demoSalon/index.js';
 import {addDays, getBusinessDate} from '../../src/domain/time.js';
-import {exportTimesheet} from '../../src/services/timesheetExport.js';
-import {getTimesheet} from '../../src/services/timesheets.js';
-import {getToday} from '../../src/services/today.js';
+import {exportTimesheet} from '../../src/services/timesheets/timesheetExport.js';
+import {getTimesheet} from '../../src/services/timesheets/timesheets.js';
+import {getToday} from '../../src/services/timesheets/today.js';
 import {test} from '../support/fixtures.js';
 
 /** No cell of the demo salon contains a comma, so splitting is enough. */

@@ -6,8 +6,8 @@ import logins from '../../dev/demoSalon/logins.json' with {type: 'json'};
 import {findAfternoonTimeZone} from '../../dev/demoSalon/timeZone.js';
 import {addMinutes} from '../../src/domain/time.js';
 import {getBoard} from '../../src/services/board.js';
-import {getHistory} from '../../src/services/history.js';
-import {listShifts} from '../../src/services/shiftRecords.js';
+import {listShifts} from '../../src/services/shifts/shiftRecords.js';
+import {getHistory} from '../../src/services/turns/history.js';
 import {createMember} from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 

@@ -1,17 +1,17 @@
-import type {Context} from '../context.js';
-import {loadShop, saveShop} from '../db/shops.js';
-import {getBusinessDay} from '../domain/time.js';
-import {changedRulesSchema} from '../schemas/audit.js';
+import type {Context} from '../../context.js';
+import {loadShop, saveShop} from '../../db/shops.js';
+import {getBusinessDay} from '../../domain/time.js';
+import {changedRulesSchema} from '../../schemas/audit.js';
 import type {
   CreateShopRequest,
   Shop,
   UpdateShopRequest,
-} from '../schemas/shop.js';
-import {getChangedFields} from './changedFields.js';
-import {releaseUser} from './memberships.js';
-import type {Caller} from './sessions.js';
-import type {MemberActor} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+} from '../../schemas/shop.js';
+import {getChangedFields} from '../changedFields.js';
+import type {Caller} from '../sessions.js';
+import type {MemberActor} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
+import {releaseUser} from '../staff/memberships.js';
 
 /** Uses a plain transaction: the shop has no row to lock and no board to broadcast yet. */
 export function createShop(

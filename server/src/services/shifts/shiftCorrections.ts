@@ -1,25 +1,25 @@
-import type {Context} from '../context.js';
-import {getMemberSummary} from '../db/memberships.js';
-import {insertCorrection} from '../db/shiftCorrections.js';
-import {loadAdjacentShifts, replaceBreaks} from '../db/shifts.js';
-import {attachContainedTurns} from '../db/turns.js';
+import type {Context} from '../../context.js';
+import {getMemberSummary} from '../../db/memberships.js';
+import {insertCorrection} from '../../db/shiftCorrections.js';
+import {loadAdjacentShifts, replaceBreaks} from '../../db/shifts.js';
+import {attachContainedTurns} from '../../db/turns.js';
 import {
   applyShiftEdit,
   type EditedTimes,
   type RequestedTimes,
-} from '../domain/shiftEdit.js';
-import {assertShiftIsValid} from '../domain/shiftValidation.js';
-import {addMinutes} from '../domain/time.js';
-import {ApiError} from '../errors.js';
+} from '../../domain/shiftEdit.js';
+import {assertShiftIsValid} from '../../domain/shiftValidation.js';
+import {addMinutes} from '../../domain/time.js';
+import {ApiError} from '../../errors.js';
 import type {
   AddShiftRequest,
   CorrectShiftRequest,
-} from '../schemas/shiftCorrection.js';
-import type {ShiftRecord} from '../schemas/timesheet.js';
-import {assertNoActiveTurn, getActiveMember} from './guards.js';
+} from '../../schemas/shiftCorrection.js';
+import type {ShiftRecord} from '../../schemas/timesheet.js';
+import {assertNoActiveTurn, getActiveMember} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {createReadScope, getRevision, getShift} from './shiftRecords.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 /** Returns the times to store, or throws. `stored` is null for a new shift. */
 export async function resolveTimes(

@@ -1,13 +1,13 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {selectStaff} from '../db/memberships.js';
-import {sendNotification} from '../db/notifications.js';
-import {loadShop} from '../db/shops.js';
-import type {Account} from '../schemas/account.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {selectStaff} from '../../db/memberships.js';
+import {sendNotification} from '../../db/notifications.js';
+import {loadShop} from '../../db/shops.js';
+import type {Account} from '../../schemas/account.js';
+import type {Caller} from '../sessions.js';
+import {runShopTransaction} from '../shopTransaction.js';
+import {getMembership, removeMembership} from '../staff/memberships.js';
 import {verifyCredentials} from './auth.js';
-import {getMembership, removeMembership} from './memberships.js';
-import type {Caller} from './sessions.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 export async function getAccount(
   {db}: Context,

@@ -1,17 +1,17 @@
-import type {Context} from '../context.js';
-import {findByIdempotencyKey} from '../db/idempotency.js';
-import {selectShopTurns, TURN_COLUMNS} from '../db/turns.js';
-import {isSourceCounted} from '../domain/credit.js';
-import {proposeTechnician, sortAvailable} from '../domain/rotation.js';
-import type {ShopState} from '../domain/shopState.js';
-import type {AssignTurnRequest, Turn} from '../schemas/turn.js';
+import type {Context} from '../../context.js';
+import {findByIdempotencyKey} from '../../db/idempotency.js';
+import {selectShopTurns, TURN_COLUMNS} from '../../db/turns.js';
+import {isSourceCounted} from '../../domain/credit.js';
+import {proposeTechnician, sortAvailable} from '../../domain/rotation.js';
+import type {ShopState} from '../../domain/shopState.js';
+import type {AssignTurnRequest, Turn} from '../../schemas/turn.js';
 import {
   assertServiceIsOffered,
   getAvailableMember,
   getService,
-} from './guards.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {describeTurn} from './turns.js';
 
 interface TurnOptions {

@@ -1,12 +1,16 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {selectStaff, updateMembership} from '../db/memberships.js';
-import {loadShop} from '../db/shops.js';
-import {addMinutes} from '../domain/time.js';
-import {ApiError} from '../errors.js';
-import type {Account} from '../schemas/account.js';
-import type {Membership} from '../schemas/staff.js';
-import {limitFailedAttempts} from './attemptLimits.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {selectStaff, updateMembership} from '../../db/memberships.js';
+import {loadShop} from '../../db/shops.js';
+import {addMinutes} from '../../domain/time.js';
+import {ApiError} from '../../errors.js';
+import type {Account} from '../../schemas/account.js';
+import type {Membership} from '../../schemas/staff.js';
+import {limitFailedAttempts} from '../accounts/attemptLimits.js';
+import {generateCode} from '../accounts/secrets.js';
+import type {Caller} from '../sessions.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {
   createMembershipStateError,
   getMembership,
@@ -14,10 +18,6 @@ import {
   releaseUser,
   removeMembership,
 } from './memberships.js';
-import {generateCode} from './secrets.js';
-import type {Caller} from './sessions.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 const VALIDITY_MIN = 7 * 24 * 60;
 

@@ -1,10 +1,10 @@
-import type {Context} from '../context.js';
-import type {JsonObject} from '../db/generatedTypes.js';
-import {loadMemberSummaries} from '../db/memberships.js';
-import {getBusinessDay} from '../domain/time.js';
-import {SHARED_ACTIONS, sharedChangeSchema} from '../schemas/audit.js';
-import type {History, HistoryMember} from '../schemas/history.js';
-import type {MemberActor} from './shopScope.js';
+import type {Context} from '../../context.js';
+import type {JsonObject} from '../../db/generatedTypes.js';
+import {loadMemberSummaries} from '../../db/memberships.js';
+import {getBusinessDay} from '../../domain/time.js';
+import {SHARED_ACTIONS, sharedChangeSchema} from '../../schemas/audit.js';
+import type {History, HistoryMember} from '../../schemas/history.js';
+import type {MemberActor} from '../shopScope.js';
 
 export async function getHistory(
   {db, clock}: Context,

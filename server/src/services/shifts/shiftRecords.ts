@@ -1,21 +1,21 @@
 import {createHash} from 'node:crypto';
-import type {Context} from '../context.js';
-import {loadShifts, type ShiftFilter} from '../db/shifts.js';
-import type {EditedTimes} from '../domain/shiftEdit.js';
+import type {Context} from '../../context.js';
+import {loadShifts, type ShiftFilter} from '../../db/shifts.js';
+import type {EditedTimes} from '../../domain/shiftEdit.js';
 import {
   addDays,
   type DateRange,
   getBusinessDate,
   getBusinessDay,
   getDayStart,
-} from '../domain/time.js';
-import {getAttentionReason} from '../domain/timesheet.js';
-import {getShiftMinutes} from '../domain/workedTime.js';
-import {createNotFoundError} from '../errors.js';
-import type {Shift} from '../schemas/shift.js';
-import type {ShiftRecord} from '../schemas/timesheet.js';
-import {assertOwnerOrManager} from './guards.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
+} from '../../domain/time.js';
+import {getAttentionReason} from '../../domain/timesheet.js';
+import {getShiftMinutes} from '../../domain/workedTime.js';
+import {createNotFoundError} from '../../errors.js';
+import type {Shift} from '../../schemas/shift.js';
+import type {ShiftRecord} from '../../schemas/timesheet.js';
+import {assertOwnerOrManager} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
 
 /** Open shifts and breaks are measured up to `now`. */
 type ReadScope = Pick<ShopScope, 'db' | 'now'>;

@@ -1,11 +1,11 @@
 import {stringify} from 'csv-stringify/sync';
 import {DateTime} from 'luxon';
-import type {Context} from '../context.js';
-import type {DateRange} from '../domain/time.js';
-import {sumShifts} from '../domain/workedTime.js';
-import type {ExportLanguage, ShiftRecord} from '../schemas/timesheet.js';
-import {createReadScope, listShifts} from './shiftRecords.js';
-import type {MemberActor} from './shopScope.js';
+import type {Context} from '../../context.js';
+import type {DateRange} from '../../domain/time.js';
+import {sumShifts} from '../../domain/workedTime.js';
+import type {ExportLanguage, ShiftRecord} from '../../schemas/timesheet.js';
+import {createReadScope, listShifts} from '../shifts/shiftRecords.js';
+import type {MemberActor} from '../shopScope.js';
 import {EXPORT_LABELS, type ExportColumn} from './timesheetLabels.js';
 import {groupShiftsByMember} from './timesheets.js';
 

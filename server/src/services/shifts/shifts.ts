@@ -1,20 +1,20 @@
-import type {Context} from '../context.js';
-import {getArrivalCredit} from '../domain/credit.js';
-import {checkGeofence, MAX_ACCURACY_M} from '../domain/geofence.js';
+import type {Context} from '../../context.js';
+import {getArrivalCredit} from '../../domain/credit.js';
+import {checkGeofence, MAX_ACCURACY_M} from '../../domain/geofence.js';
 import {
   type ClockedInMember,
   isClockedIn,
   type Member,
   type ShopSettings,
-} from '../domain/shopState.js';
-import {ApiError} from '../errors.js';
-import type {Acknowledgement} from '../schemas/common.js';
-import type {LocationFix, Shift} from '../schemas/shift.js';
-import {closeBreak} from './breakTransitions.js';
-import {assertNoActiveTurn, getActiveMember} from './guards.js';
+} from '../../domain/shopState.js';
+import {ApiError} from '../../errors.js';
+import type {Acknowledgement} from '../../schemas/common.js';
+import type {LocationFix, Shift} from '../../schemas/shift.js';
+import {closeBreak} from '../breakTransitions.js';
+import {assertNoActiveTurn, getActiveMember} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {getShift} from './shiftRecords.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 /** Returns the location columns of a shift, or throws if the geofence refuses `fix`. */
 function verifyFix(shop: ShopSettings, fix: LocationFix) {

@@ -1,11 +1,11 @@
-import type {Context} from '../context.js';
-import {loadShiftTurns} from '../db/shifts.js';
-import {getBusinessDate, getWeek} from '../domain/time.js';
-import {countTurnsByService} from '../domain/timesheet.js';
-import {sumShifts} from '../domain/workedTime.js';
-import type {CurrentShift, Today} from '../schemas/today.js';
-import {createReadScope, listShifts} from './shiftRecords.js';
-import type {MemberActor} from './shopScope.js';
+import type {Context} from '../../context.js';
+import {loadShiftTurns} from '../../db/shifts.js';
+import {getBusinessDate, getWeek} from '../../domain/time.js';
+import {countTurnsByService} from '../../domain/timesheet.js';
+import {sumShifts} from '../../domain/workedTime.js';
+import type {CurrentShift, Today} from '../../schemas/today.js';
+import {createReadScope, listShifts} from '../shifts/shiftRecords.js';
+import type {MemberActor} from '../shopScope.js';
 
 export async function getToday(
   context: Context,

@@ -1,15 +1,15 @@
-import type {Context} from '../context.js';
-import {ApiError} from '../errors.js';
+import type {Context} from '../../context.js';
+import {ApiError} from '../../errors.js';
 import {
   type CreateServiceRequest,
   MAX_SERVICE_COUNT,
   type Service,
   type UpdateServiceRequest,
-} from '../schemas/service.js';
-import {getChangedFields} from './changedFields.js';
-import {getService} from './guards.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+} from '../../schemas/service.js';
+import {getChangedFields} from '../changedFields.js';
+import {getService} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 
 export function listServices(
   {db}: Context,

@@ -1,12 +1,19 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {ApiError} from '../errors.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {ApiError} from '../../errors.js';
 import type {
   ChangePasswordRequest,
   Credentials,
   ResetPasswordRequest,
   SessionToken,
-} from '../schemas/auth.js';
+} from '../../schemas/auth.js';
+import {
+  assertNotDeactivated,
+  type Caller,
+  createSession,
+  deleteExpiredSessions,
+  revokeSessions,
+} from '../sessions.js';
 import {
   countAttempt,
   deleteExpiredAttempts,
@@ -14,13 +21,6 @@ import {
   resetAttempts,
 } from './attemptLimits.js';
 import {hashSecret, verifySecret} from './secrets.js';
-import {
-  assertNotDeactivated,
-  type Caller,
-  createSession,
-  deleteExpiredSessions,
-  revokeSessions,
-} from './sessions.js';
 import {deleteSignInCode, matchSignInCode} from './signInCodes.js';
 
 interface VerifiedUser {

@@ -1,6 +1,6 @@
-import type {Context} from '../context.js';
-import type {RegisterDeviceRequest} from '../schemas/device.js';
-import type {MemberCaller} from './sessions.js';
+import type {Context} from '../../context.js';
+import type {RegisterDeviceRequest} from '../../schemas/device.js';
+import type {MemberCaller} from '../sessions.js';
 
 /** A session has one device token, and a token moves to the session that registered it last. */
 export async function registerDevice(

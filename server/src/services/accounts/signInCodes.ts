@@ -1,9 +1,9 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {addMinutes} from '../domain/time.js';
-import type {SignInCode} from '../schemas/staff.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {addMinutes} from '../../domain/time.js';
+import type {SignInCode} from '../../schemas/staff.js';
+import type {ShopScope} from '../shopScope.js';
 import {generateCode, hashSecret, verifySecret} from './secrets.js';
-import type {ShopScope} from './shopScope.js';
 
 const VALIDITY_MIN = 15;
 const MAX_ATTEMPT_COUNT = 5;

@@ -1,4 +1,4 @@
-import type {ExportLanguage} from '../schemas/timesheet.js';
+import type {ExportLanguage} from '../../schemas/timesheet.js';
 
 /** The key order is the column order. */
 const ENGLISH_COLUMNS = {

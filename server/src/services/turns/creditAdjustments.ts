@@ -1,10 +1,10 @@
-import type {Context} from '../context.js';
-import {findByIdempotencyKey} from '../db/idempotency.js';
-import type {CreditAdjustment} from '../schemas/board.js';
-import type {AdjustCreditRequest} from '../schemas/turnCorrection.js';
-import {getActiveMember} from './guards.js';
-import type {MemberActor} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+import type {Context} from '../../context.js';
+import {findByIdempotencyKey} from '../../db/idempotency.js';
+import type {CreditAdjustment} from '../../schemas/board.js';
+import type {AdjustCreditRequest} from '../../schemas/turnCorrection.js';
+import {getActiveMember} from '../guards.js';
+import type {MemberActor} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 
 /** A repeated `idempotencyKey` returns the adjustment that the first request created. */
 export function adjustCredit(

@@ -1,12 +1,12 @@
-import type {Context} from '../context.js';
-import {isClockedIn} from '../domain/shopState.js';
-import {ApiError} from '../errors.js';
-import type {Acknowledgement} from '../schemas/common.js';
-import type {Break} from '../schemas/shift.js';
-import {closeBreak, openBreak} from './breakTransitions.js';
-import {assertNoActiveTurn, getActiveMember} from './guards.js';
-import type {MemberActor} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+import type {Context} from '../../context.js';
+import {isClockedIn} from '../../domain/shopState.js';
+import {ApiError} from '../../errors.js';
+import type {Acknowledgement} from '../../schemas/common.js';
+import type {Break} from '../../schemas/shift.js';
+import {closeBreak, openBreak} from '../breakTransitions.js';
+import {assertNoActiveTurn, getActiveMember} from '../guards.js';
+import type {MemberActor} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 
 export function startBreak(
   context: Context,

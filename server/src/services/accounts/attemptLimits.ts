@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
-import type {Context} from '../context.js';
-import {ApiError} from '../errors.js';
+import type {Context} from '../../context.js';
+import {ApiError} from '../../errors.js';
 
 const LIMITS = {
   password: {points: 10, duration: 15 * 60},

@@ -1,13 +1,13 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {selectShopTurns, updateTurn} from '../db/turns.js';
-import type {ShopState} from '../domain/shopState.js';
-import {ApiError, createNotFoundError} from '../errors.js';
-import type {Turn} from '../schemas/turn.js';
-import {assertOwnerOrManager, getService} from './guards.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {selectShopTurns, updateTurn} from '../../db/turns.js';
+import type {ShopState} from '../../domain/shopState.js';
+import {ApiError, createNotFoundError} from '../../errors.js';
+import type {Turn} from '../../schemas/turn.js';
+import {assertOwnerOrManager, getService} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {saveManualOrder} from './rotation.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 export function getTurn(
   db: Database,

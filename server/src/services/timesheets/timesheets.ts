@@ -1,17 +1,17 @@
-import type {Context} from '../context.js';
-import type {Database} from '../db/database.js';
-import {getMemberSummary, loadMemberSummaries} from '../db/memberships.js';
-import {compareDisplayNames} from '../domain/displayNames.js';
-import {type DateRange, listDates} from '../domain/time.js';
-import {groupShiftsByDate} from '../domain/timesheet.js';
-import {sumShifts} from '../domain/workedTime.js';
+import type {Context} from '../../context.js';
+import type {Database} from '../../db/database.js';
+import {getMemberSummary, loadMemberSummaries} from '../../db/memberships.js';
+import {compareDisplayNames} from '../../domain/displayNames.js';
+import {type DateRange, listDates} from '../../domain/time.js';
+import {groupShiftsByDate} from '../../domain/timesheet.js';
+import {sumShifts} from '../../domain/workedTime.js';
 import type {
   ShiftRecord,
   StaffTimesheet,
   Timesheet,
-} from '../schemas/timesheet.js';
-import {createReadScope, listShifts} from './shiftRecords.js';
-import type {MemberActor} from './shopScope.js';
+} from '../../schemas/timesheet.js';
+import {createReadScope, listShifts} from '../shifts/shiftRecords.js';
+import type {MemberActor} from '../shopScope.js';
 
 /** Returns every member of the shop, in order of name, with her part of `shifts`. */
 export async function groupShiftsByMember(

@@ -1,15 +1,15 @@
-import type {Context} from '../context.js';
-import {getMemberSummary} from '../db/memberships.js';
-import {findTruncatedBreaks} from '../domain/shiftEdit.js';
-import {getBusinessDay} from '../domain/time.js';
-import {getAttentionReason} from '../domain/timesheet.js';
-import {getShiftMinutes} from '../domain/workedTime.js';
-import {createNotFoundError} from '../errors.js';
-import type {PreviewShiftRequest} from '../schemas/shiftCorrection.js';
-import type {ShiftPreview} from '../schemas/timesheet.js';
+import type {Context} from '../../context.js';
+import {getMemberSummary} from '../../db/memberships.js';
+import {findTruncatedBreaks} from '../../domain/shiftEdit.js';
+import {getBusinessDay} from '../../domain/time.js';
+import {getAttentionReason} from '../../domain/timesheet.js';
+import {getShiftMinutes} from '../../domain/workedTime.js';
+import {createNotFoundError} from '../../errors.js';
+import type {PreviewShiftRequest} from '../../schemas/shiftCorrection.js';
+import type {ShiftPreview} from '../../schemas/timesheet.js';
+import type {MemberActor} from '../shopScope.js';
 import {resolveTimes} from './shiftCorrections.js';
 import {createReadScope, getShift} from './shiftRecords.js';
-import type {MemberActor} from './shopScope.js';
 
 /** Applies the rules of `correctShift` and `addShift`, so an editor shows the minutes that saving would give. */
 export async function previewShift(

@@ -1,17 +1,17 @@
-import type {Database} from '../db/database.js';
-import {selectStaff, updateMembership} from '../db/memberships.js';
-import {sendNotification} from '../db/notifications.js';
-import {saveShop} from '../db/shops.js';
-import {isClockedIn} from '../domain/shopState.js';
-import {getEntrySource} from '../domain/waitlist.js';
-import {ApiError, createNotFoundError} from '../errors.js';
-import type {Membership} from '../schemas/staff.js';
-import {getActiveMember} from './guards.js';
-import {createUnauthenticatedError, revokeSessions} from './sessions.js';
-import {closeShift} from './shifts.js';
-import type {ShopScope} from './shopScope.js';
-import {deleteSignInCode} from './signInCodes.js';
-import {cancelActiveTurn} from './turns.js';
+import type {Database} from '../../db/database.js';
+import {selectStaff, updateMembership} from '../../db/memberships.js';
+import {sendNotification} from '../../db/notifications.js';
+import {saveShop} from '../../db/shops.js';
+import {isClockedIn} from '../../domain/shopState.js';
+import {getEntrySource} from '../../domain/waitlist.js';
+import {ApiError, createNotFoundError} from '../../errors.js';
+import type {Membership} from '../../schemas/staff.js';
+import {deleteSignInCode} from '../accounts/signInCodes.js';
+import {getActiveMember} from '../guards.js';
+import {createUnauthenticatedError, revokeSessions} from '../sessions.js';
+import {closeShift} from '../shifts/shifts.js';
+import type {ShopScope} from '../shopScope.js';
+import {cancelActiveTurn} from '../turns/turns.js';
 
 export const NO_INVITE = {inviteCode: null, inviteExpiresAt: null};
 

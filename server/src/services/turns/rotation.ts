@@ -1,9 +1,9 @@
-import type {Context} from '../context.js';
-import {sortAvailable} from '../domain/rotation.js';
-import type {MoveTechnicianRequest} from '../schemas/board.js';
-import {getAvailableMember} from './guards.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
+import type {Context} from '../../context.js';
+import {sortAvailable} from '../../domain/rotation.js';
+import type {MoveTechnicianRequest} from '../../schemas/board.js';
+import {getAvailableMember} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 
 export async function saveManualOrder(
   {db, now, state}: ShopScope,

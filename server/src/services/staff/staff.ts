@@ -1,21 +1,24 @@
-import type {Context} from '../context.js';
-import {findByIdempotencyKey} from '../db/idempotency.js';
+import type {Context} from '../../context.js';
+import {findByIdempotencyKey} from '../../db/idempotency.js';
 import {
   MEMBERSHIP_COLUMNS,
   selectStaff,
   updateMembership,
-} from '../db/memberships.js';
-import {sendNotification} from '../db/notifications.js';
-import {compareDisplayNames} from '../domain/displayNames.js';
-import {ApiError} from '../errors.js';
+} from '../../db/memberships.js';
+import {sendNotification} from '../../db/notifications.js';
+import {compareDisplayNames} from '../../domain/displayNames.js';
+import {ApiError} from '../../errors.js';
 import type {
   AddStaffRequest,
   Membership,
   SignInCode,
   UpdateStaffRequest,
-} from '../schemas/staff.js';
-import {getChangedFields} from './changedFields.js';
-import {getService} from './guards.js';
+} from '../../schemas/staff.js';
+import {createSignInCode, deleteSignInCode} from '../accounts/signInCodes.js';
+import {getChangedFields} from '../changedFields.js';
+import {getService} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {createAlreadyOnStaffError, generateInvite} from './invites.js';
 import {
   assertNotLastManager,
@@ -25,9 +28,6 @@ import {
   NO_INVITE,
   removeMembership,
 } from './memberships.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
-import {createSignInCode, deleteSignInCode} from './signInCodes.js';
 
 const MAX_STAFF_COUNT = 200;
 

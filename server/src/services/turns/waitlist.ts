@@ -1,23 +1,27 @@
-import type {Context} from '../context.js';
-import {findByIdempotencyKey} from '../db/idempotency.js';
-import {sortRotation} from '../domain/rotation.js';
+import type {Context} from '../../context.js';
+import {findByIdempotencyKey} from '../../db/idempotency.js';
+import {sortRotation} from '../../domain/rotation.js';
 import {
   createDurationLookup,
   estimateWaits,
   getEntrySource,
-} from '../domain/waitlist.js';
-import {ApiError, createNotFoundError} from '../errors.js';
-import type {WaitlistEntry} from '../schemas/board.js';
-import type {Turn} from '../schemas/turn.js';
+} from '../../domain/waitlist.js';
+import {ApiError, createNotFoundError} from '../../errors.js';
+import type {WaitlistEntry} from '../../schemas/board.js';
+import type {Turn} from '../../schemas/turn.js';
 import type {
   AddWaitlistEntryRequest,
   UpdateWaitlistEntryRequest,
-} from '../schemas/waitlist.js';
+} from '../../schemas/waitlist.js';
+import {getChangedFields} from '../changedFields.js';
+import {
+  assertServiceIsOffered,
+  getActiveMember,
+  getService,
+} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {createTurn} from './assignment.js';
-import {getChangedFields} from './changedFields.js';
-import {assertServiceIsOffered, getActiveMember, getService} from './guards.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 
 const MAX_WAITLIST_LENGTH = 50;
 

@@ -1,11 +1,11 @@
-import type {Context} from '../context.js';
-import {updateTurn} from '../db/turns.js';
-import {ApiError} from '../errors.js';
-import type {Turn} from '../schemas/turn.js';
-import {getActiveMember, getAvailableMember, getService} from './guards.js';
+import type {Context} from '../../context.js';
+import {updateTurn} from '../../db/turns.js';
+import {ApiError} from '../../errors.js';
+import type {Turn} from '../../schemas/turn.js';
+import {getActiveMember, getAvailableMember, getService} from '../guards.js';
+import type {MemberActor, ShopScope} from '../shopScope.js';
+import {runShopTransaction} from '../shopTransaction.js';
 import {saveManualOrder} from './rotation.js';
-import type {MemberActor, ShopScope} from './shopScope.js';
-import {runShopTransaction} from './shopTransaction.js';
 import {
   createTurnStateError,
   describeTurn,
