@@ -16,7 +16,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {startSession} from '../../redux/session/thunks';
 import {useAppDispatch} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import EmailInput from './components/EmailInput';
+import AccountEmailInput from './components/AccountEmailInput';
 import FormCard from './components/FormCard';
 import FormIntro from './components/FormIntro';
 import PasswordInput from './components/PasswordInput';
@@ -54,7 +54,7 @@ const CreateAccountScreen = ({
         message={t('account.create.message')}
       />
       <FormCard>
-        <EmailInput
+        <AccountEmailInput
           control={form.control}
           name="email"
           hint={t('account.create.emailHint')}

@@ -18,8 +18,8 @@ import {startSession} from '../../redux/session/thunks';
 import {useAppDispatch} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import {extractCode} from '../../utils/codes';
+import AccountEmailInput from './components/AccountEmailInput';
 import CodeInput from './components/CodeInput';
-import EmailInput from './components/EmailInput';
 import FormCard from './components/FormCard';
 import FormIntro from './components/FormIntro';
 import PasswordInput from './components/PasswordInput';
@@ -63,7 +63,7 @@ const ResetPasswordScreen = ({
         message={t('account.reset.message')}
       />
       <FormCard>
-        <EmailInput
+        <AccountEmailInput
           control={form.control}
           name="email"
           onSubmitEditing={() => form.setFocus('signInCode')}

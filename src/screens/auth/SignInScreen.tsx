@@ -9,7 +9,7 @@ import {startSession} from '../../redux/session/thunks';
 import {useAppDispatch} from '../../redux/store';
 import {spacing} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
-import EmailInput from './components/EmailInput';
+import AccountEmailInput from './components/AccountEmailInput';
 import FormCard from './components/FormCard';
 import LanguageSwitch from './components/LanguageSwitch';
 import PasswordInput from './components/PasswordInput';
@@ -44,7 +44,7 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
       </View>
       <SignOutNotice />
       <FormCard>
-        <EmailInput
+        <AccountEmailInput
           control={form.control}
           name="email"
           onSubmitEditing={() => form.setFocus('password')}

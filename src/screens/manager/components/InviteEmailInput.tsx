@@ -1,9 +1,7 @@
-import Mail from 'lucide-react-native/icons/mail';
 import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {limits} from '../../../api/generatedLimits';
-import {FormInput} from '../../../components/ui';
-import {isEmailAddress} from '../../../utils/email';
+import EmailInput from '../../shared/EmailInput';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -18,20 +16,13 @@ const InviteEmailInput = <Values extends FieldValues>({
 }: Props<Values>) => {
   const {t} = useTranslation();
   return (
-    <FormInput
+    <EmailInput
       control={control}
       name={name}
       label={t('manage.staff.email')}
       hint={t('manage.staff.emailHint')}
-      icon={Mail}
       limits={limits.AddStaffRequest.email}
-      validate={text =>
-        isEmailAddress(text) ? undefined : t('account.emailInvalid')
-      }
-      inputMode="email"
       autoComplete="off"
-      autoCapitalize="none"
-      autoCorrect={false}
       enterKeyHint="done"
       onSubmitEditing={onSubmit}
     />

@@ -1,9 +1,7 @@
-import Mail from 'lucide-react-native/icons/mail';
 import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {limits} from '../../../api/generatedLimits';
-import {FormInput} from '../../../components/ui';
-import {isEmailAddress} from '../../../utils/email';
+import EmailInput from '../../shared/EmailInput';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -14,20 +12,15 @@ interface Props<Values extends FieldValues> {
 }
 
 /** The account's email, which password managers store as its username. */
-const EmailInput = <Values extends FieldValues>(props: Props<Values>) => {
+const AccountEmailInput = <Values extends FieldValues>(
+  props: Props<Values>,
+) => {
   const {t} = useTranslation();
   return (
-    <FormInput
+    <EmailInput
       label={t('account.email')}
-      icon={Mail}
       limits={{...limits.SignInRequest.email, minLength: 1}}
-      validate={text =>
-        isEmailAddress(text) ? undefined : t('account.emailInvalid')
-      }
-      inputMode="email"
       autoComplete="username"
-      autoCapitalize="none"
-      autoCorrect={false}
       enterKeyHint="next"
       submitBehavior="submit"
       {...props}
@@ -35,4 +28,4 @@ const EmailInput = <Values extends FieldValues>(props: Props<Values>) => {
   );
 };
 
-export default EmailInput;
+export default AccountEmailInput;
