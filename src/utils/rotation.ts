@@ -11,6 +11,14 @@ export function isNext(entry: RotationEntry): boolean {
   return isAvailable(entry) && entry.position === 1;
 }
 
+/** `entry` is undefined for a member who is not clocked in. */
+export function getDisplayStatus(entry: RotationEntry | undefined) {
+  if (!entry) {
+    return 'off';
+  }
+  return isNext(entry) ? 'next' : entry.status;
+}
+
 /** Reads the server's reason for which `first` precedes `second`. Both are available. */
 export function getReasonBetween(
   first: RotationEntry,

@@ -1,23 +1,21 @@
 import {useTranslation} from 'react-i18next';
-import {ScreenHeader, ScreenLayout} from '../../components/ui';
-import {selectBoard} from '../../redux/board/selectors';
+import {ScreenLayout} from '../../components/ui';
+import {selectActiveServices, selectBoard} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import NoServicesMessage from '../shared/assignment/NoServicesMessage';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import AssignForm from './components/AssignForm';
 
 const AssignScreen = ({navigation, route}: ScreenProps<'Assign'>) => {
   const {t} = useTranslation();
   const board = useAppSelector(selectBoard);
+  const hasServices = useAppSelector(selectActiveServices).length > 0;
   const header = (
-    <>
-      <ScreenHeader title={t('assign.title')} onBack={navigation.goBack} />
-      <ConnectionBanner />
-    </>
+    <LiveHeader title={t('assign.title')} onBack={navigation.goBack} />
   );
 
-  if (board?.services.some(service => !service.archived)) {
+  if (board && hasServices) {
     return (
       <AssignForm
         board={board}

@@ -10,7 +10,6 @@ import {
   ActionButton,
   EmptyMessage,
   IconButton,
-  ScreenHeader,
   ScreenLayout,
   useSheetState,
 } from '../../components/ui';
@@ -23,8 +22,8 @@ import {useAppDispatch, useAppSelector} from '../../redux/store';
 import {joinDetails} from '../../utils/text';
 import ActiveTurnsSection from '../shared/activeTurns/ActiveTurnsSection';
 import StaffClockInButton from '../shared/clockIn/StaffClockInButton';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
 import LiveChip from '../shared/live/LiveChip';
+import LiveHeader from '../shared/live/LiveHeader';
 import NextUpCard from '../shared/rotation/NextUpCard';
 import SetupChecklist from '../shared/SetupChecklist';
 import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
@@ -101,26 +100,23 @@ const BoardScreen = () => {
         scrollRef={scrollRef}
         onRefresh={() => dispatch(refreshBoard())}
         header={
-          <>
-            <ScreenHeader
-              eyebrow={joinDetails(
-                !isNarrow && shopName,
-                date && formatDate(date, 'short'),
-              )}
-              title={t('common.tabs.Board')}
-              trailing={
-                <>
-                  <LiveChip />
-                  <IconButton
-                    icon={Table2}
-                    label={t('desk.sheet.title')}
-                    onPress={() => navigation.navigate('TurnSheet')}
-                  />
-                </>
-              }
-            />
-            <ConnectionBanner />
-          </>
+          <LiveHeader
+            eyebrow={joinDetails(
+              !isNarrow && shopName,
+              date && formatDate(date, 'short'),
+            )}
+            title={t('common.tabs.Board')}
+            trailing={
+              <>
+                <LiveChip />
+                <IconButton
+                  icon={Table2}
+                  label={t('desk.sheet.title')}
+                  onPress={() => navigation.navigate('TurnSheet')}
+                />
+              </>
+            }
+          />
         }>
         <SetupChecklist />
         <BoardView>{renderBoard}</BoardView>

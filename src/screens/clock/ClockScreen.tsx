@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useGetCurrentShiftQuery} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
-import {ScreenHeader, ScreenLayout, Skeleton} from '../../components/ui';
+import {ScreenLayout, Skeleton} from '../../components/ui';
 import {useBoardQuery} from '../../hooks/useBoardQuery';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {selectOwnEntry} from '../../redux/board/selectors';
 import {selectShop} from '../../redux/session/selectors';
 import {useAppSelector} from '../../redux/store';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import ClockInPanel from './components/ClockInPanel';
 import OpenShiftPanel from './components/OpenShiftPanel';
 import {findOpenShift} from './openShift';
@@ -24,10 +24,7 @@ const ClockScreen = () => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader eyebrow={shop?.name} title={t('common.tabs.Clock')} />
-          <ConnectionBanner />
-        </>
+        <LiveHeader eyebrow={shop?.name} title={t('common.tabs.Clock')} />
       }
       onRefresh={() =>
         Promise.all([boardQuery.refetch(), shiftQuery.refetch()])

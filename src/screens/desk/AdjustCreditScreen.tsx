@@ -11,7 +11,6 @@ import {
   ActionButton,
   FormInput,
   Notice,
-  ScreenHeader,
   ScreenLayout,
   Stepper,
   useShowToast,
@@ -24,7 +23,7 @@ import {formatSignedCredit} from '../../i18n/formatters';
 import {selectTurnRecord} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import ChoiceChips from './components/ChoiceChips';
 import CreditPreviewCard from './components/CreditPreviewCard';
 
@@ -81,13 +80,10 @@ const AdjustCreditScreen = ({
     <>
       <ScreenLayout
         header={
-          <>
-            <ScreenHeader
-              title={t('desk.adjust.title')}
-              onBack={navigation.goBack}
-            />
-            <ConnectionBanner />
-          </>
+          <LiveHeader
+            title={t('desk.adjust.title')}
+            onBack={navigation.goBack}
+          />
         }
         footer={
           <>

@@ -8,13 +8,12 @@ import {
   AppText,
   EmptyMessage,
   ListCard,
-  ScreenHeader,
   ScreenLayout,
 } from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import HistoryRow from './components/HistoryRow';
 
 const PAGE_SIZE = 100;
@@ -62,14 +61,11 @@ const HistoryScreen = ({navigation}: ScreenProps<'History'>) => {
     <ScreenLayout
       onRefresh={refetch}
       header={
-        <>
-          <ScreenHeader
-            eyebrow={data && formatDate(data.businessDate, 'short')}
-            title={t('desk.history.title')}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          eyebrow={data && formatDate(data.businessDate, 'short')}
+          title={t('desk.history.title')}
+          onBack={navigation.goBack}
+        />
       }>
       <QueryView query={{currentData: data, error, refetch}}>
         {renderHistory}

@@ -11,7 +11,6 @@ import {
   EmptyMessage,
   ListCard,
   ListRow,
-  ScreenHeader,
   ScreenLayout,
 } from '../../components/ui';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
@@ -22,7 +21,7 @@ import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import ClockInProblem from '../shared/clockIn/ClockInProblem';
 import {useStaffClockIn} from '../shared/clockIn/useStaffClockIn';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import RotationChip from '../shared/rotation/RotationChip';
 
 const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
@@ -113,13 +112,10 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
       scrollRef={scrollRef}
       onRefresh={staffQuery.refetch}
       header={
-        <>
-          <ScreenHeader
-            title={t('desk.clockIn.title')}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          title={t('desk.clockIn.title')}
+          onBack={navigation.goBack}
+        />
       }>
       <ClockInProblem {...problemProps} />
       <QueryView query={staffQuery}>{renderStaff}</QueryView>

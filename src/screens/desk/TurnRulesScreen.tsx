@@ -5,7 +5,6 @@ import DiscardGuard from '../../components/DiscardGuard';
 import {
   ActionButton,
   Notice,
-  ScreenHeader,
   ScreenLayout,
   useShowToast,
 } from '../../components/ui';
@@ -14,7 +13,7 @@ import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import ServiceRulesSection from './components/ServiceRulesSection';
 import TurnRuleFields, {type TurnRuleValues} from './components/TurnRuleFields';
 
@@ -46,13 +45,10 @@ const TurnRulesScreen = ({navigation}: ScreenProps<'TurnRules'>) => {
     <>
       <ScreenLayout
         header={
-          <>
-            <ScreenHeader
-              title={t('desk.rules.title')}
-              onBack={navigation.goBack}
-            />
-            <ConnectionBanner />
-          </>
+          <LiveHeader
+            title={t('desk.rules.title')}
+            onBack={navigation.goBack}
+          />
         }
         footer={
           <>

@@ -7,7 +7,6 @@ import QueryView from '../../components/QueryView';
 import {
   EmptyMessage,
   ListCard,
-  ScreenHeader,
   ScreenLayout,
   useSheetState,
 } from '../../components/ui';
@@ -23,8 +22,8 @@ import ActiveTurnsSection from '../shared/activeTurns/ActiveTurnsSection';
 import StaffClockInButton from '../shared/clockIn/StaffClockInButton';
 import FinishedTurnSheet from '../shared/corrections/FinishedTurnSheet';
 import type {RecordedTurn} from '../shared/corrections/turnCorrections';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
 import LiveChip from '../shared/live/LiveChip';
+import LiveHeader from '../shared/live/LiveHeader';
 import NextUpCard from '../shared/rotation/NextUpCard';
 import TechnicianSheet from '../shared/technicianSheet/TechnicianSheet';
 import WaitlistSection from '../shared/waitlist/WaitlistSection';
@@ -89,18 +88,15 @@ const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
         isWide={isTablet}
         onRefresh={boardQuery.refetch}
         header={
-          <>
-            <ScreenHeader
-              eyebrow={joinDetails(
-                isTablet && shopName,
-                board && formatDate(board.businessDate, 'short'),
-              )}
-              title={t('desk.sheet.title')}
-              onBack={navigation.goBack}
-              trailing={<LiveChip />}
-            />
-            <ConnectionBanner />
-          </>
+          <LiveHeader
+            eyebrow={joinDetails(
+              isTablet && shopName,
+              board && formatDate(board.businessDate, 'short'),
+            )}
+            title={t('desk.sheet.title')}
+            onBack={navigation.goBack}
+            trailing={<LiveChip />}
+          />
         }
         aside={
           isTablet &&

@@ -1,4 +1,4 @@
-import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   useAddWaitlistEntryMutation,
@@ -8,9 +8,7 @@ import DiscardGuard from '../../components/DiscardGuard';
 import {
   ActionButton,
   Notice,
-  ScreenHeader,
   ScreenLayout,
-  Section,
   useShowToast,
 } from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -21,8 +19,8 @@ import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import CustomerFields from '../shared/assignment/CustomerFields';
 import NoServicesMessage from '../shared/assignment/NoServicesMessage';
-import ServicePicker from '../shared/assignment/ServicePicker';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import ServiceField from '../shared/assignment/ServiceField';
+import LiveHeader from '../shared/live/LiveHeader';
 import AssignCustomerButton from './components/AssignCustomerButton';
 import RemoveCustomerButton from './components/RemoveCustomerButton';
 import RequestedTechnicianField from './components/RequestedTechnicianField';
@@ -43,11 +41,7 @@ const WaitingCustomerScreen = ({
   const services = useAppSelector(selectActiveServices);
 
   const form = useForm({defaultValues: getWaitlistValues(customer)});
-  const {field: serviceField, fieldState: serviceState} = useController({
-    control: form.control,
-    name: 'serviceId',
-    rules: {required: t('assign.chooseService')},
-  });
+  const {errors} = form.formState;
   const source = useWatch({control: form.control, name: 'source'});
 
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
@@ -78,27 +72,22 @@ const WaitingCustomerScreen = ({
   }
 
   const header = (
-    <>
-      <ScreenHeader
-        eyebrow={
-          customer &&
-          t('desk.waitlist.since', {time: formatTime(customer.createdAt)})
-        }
-        title={t(
-          customer ? 'desk.waitlist.editTitle' : 'desk.waitlist.addTitle',
-        )}
-        onBack={navigation.goBack}
-        trailing={
-          customer && (
-            <RemoveCustomerButton
-              customer={customer}
-              onRemoved={leaveWithoutPrompt}
-            />
-          )
-        }
-      />
-      <ConnectionBanner />
-    </>
+    <LiveHeader
+      eyebrow={
+        customer &&
+        t('desk.waitlist.since', {time: formatTime(customer.createdAt)})
+      }
+      title={t(customer ? 'desk.waitlist.editTitle' : 'desk.waitlist.addTitle')}
+      onBack={navigation.goBack}
+      trailing={
+        customer && (
+          <RemoveCustomerButton
+            customer={customer}
+            onRemoved={leaveWithoutPrompt}
+          />
+        )
+      }
+    />
   );
 
   if (services.length === 0) {
@@ -109,9 +98,7 @@ const WaitingCustomerScreen = ({
     );
   }
   const requestedError =
-    source === 'customer_request'
-      ? form.formState.errors.requestedId?.message
-      : undefined;
+    source === 'customer_request' ? errors.requestedId?.message : undefined;
   return (
     <FormProvider {...form}>
       <ScreenLayout
@@ -119,9 +106,7 @@ const WaitingCustomerScreen = ({
         footer={
           <>
             <Notice
-              message={
-                serviceState.error?.message ?? requestedError ?? formError
-              }
+              message={errors.serviceId?.message ?? requestedError ?? formError}
             />
             {customer && !discardGuardProps.isDirty ? (
               <AssignCustomerButton
@@ -136,13 +121,7 @@ const WaitingCustomerScreen = ({
             )}
           </>
         }>
-        <Section title={t('assign.service')}>
-          <ServicePicker
-            services={services}
-            selectedId={serviceField.value}
-            onSelect={serviceField.onChange}
-          />
-        </Section>
+        <ServiceField />
         <CustomerFields>
           <RequestedTechnicianField />
         </CustomerFields>

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useListStaffQuery} from '../../api/generatedApi';
-import {ScreenHeader, ScreenLayout} from '../../components/ui';
+import {ScreenLayout} from '../../components/ui';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {selectBoard} from '../../redux/board/selectors';
 import {refreshBoard} from '../../redux/board/thunks';
 import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import SetupChecklist from '../shared/SetupChecklist';
 import ManageMenu from './components/ManageMenu';
 import ShopOverviewCard from './components/ShopOverviewCard';
@@ -28,12 +28,7 @@ const ManageScreen = () => {
 
   return (
     <ScreenLayout
-      header={
-        <>
-          <ScreenHeader title={t('common.tabs.Manage')} />
-          <ConnectionBanner />
-        </>
-      }
+      header={<LiveHeader title={t('common.tabs.Manage')} />}
       onRefresh={refresh}>
       {shop && <ShopOverviewCard shop={shop} board={board} />}
       <SetupChecklist />

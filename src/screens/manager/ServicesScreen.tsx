@@ -2,16 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import type {Board, Service} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
-import {
-  IconButton,
-  ListCard,
-  ScreenHeader,
-  ScreenLayout,
-  Section,
-} from '../../components/ui';
+import {IconButton, ListCard, ScreenLayout, Section} from '../../components/ui';
 import {useBoardQuery} from '../../hooks/useBoardQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import ServiceRow from './components/ServiceRow';
 import StarterServices from './components/StarterServices';
 
@@ -54,21 +48,18 @@ const ServicesScreen = ({navigation}: ScreenProps<'Services'>) => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            title={t('manage.services.title')}
-            onBack={navigation.goBack}
-            trailing={
-              <IconButton
-                icon={Plus}
-                variant="primary"
-                label={t('manage.services.add')}
-                onPress={addService}
-              />
-            }
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          title={t('manage.services.title')}
+          onBack={navigation.goBack}
+          trailing={
+            <IconButton
+              icon={Plus}
+              variant="primary"
+              label={t('manage.services.add')}
+              onPress={addService}
+            />
+          }
+        />
       }
       onRefresh={query.refetch}>
       <QueryView query={query}>{renderServices}</QueryView>

@@ -2,10 +2,10 @@ import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {type Membership, useListStaffQuery} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
-import {EmptyMessage, ScreenHeader, ScreenLayout} from '../../components/ui';
+import {EmptyMessage, ScreenLayout} from '../../components/ui';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import AccessSection from './components/AccessSection';
 import InviteSection from './components/InviteSection';
 import StaffProfile from './components/StaffProfile';
@@ -39,13 +39,10 @@ const StaffMemberScreen = ({navigation, route}: ScreenProps<'StaffMember'>) => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            title={t('manage.staff.memberTitle')}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          title={t('manage.staff.memberTitle')}
+          onBack={navigation.goBack}
+        />
       }
       onRefresh={query.refetch}>
       <QueryView query={query}>{renderMember}</QueryView>

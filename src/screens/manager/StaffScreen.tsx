@@ -9,14 +9,13 @@ import {
   EmptyMessage,
   IconButton,
   ListCard,
-  ScreenHeader,
   ScreenLayout,
   Section,
   useSheetState,
 } from '../../components/ui';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import InviteCodeSheet from './components/InviteCodeSheet';
 import StaffRow from './components/StaffRow';
 
@@ -63,21 +62,18 @@ const StaffScreen = ({navigation, route}: ScreenProps<'Staff'>) => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            title={t('manage.staff.title')}
-            onBack={navigation.goBack}
-            trailing={
-              <IconButton
-                icon={UserPlus}
-                variant="primary"
-                label={t('manage.staff.add')}
-                onPress={addStaff}
-              />
-            }
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          title={t('manage.staff.title')}
+          onBack={navigation.goBack}
+          trailing={
+            <IconButton
+              icon={UserPlus}
+              variant="primary"
+              label={t('manage.staff.add')}
+              onPress={addStaff}
+            />
+          }
+        />
       }
       onRefresh={query.refetch}>
       <QueryView query={query}>

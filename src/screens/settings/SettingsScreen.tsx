@@ -7,13 +7,12 @@ import {
   IconTile,
   ListCard,
   ListRow,
-  ScreenHeader,
   ScreenLayout,
   Section,
 } from '../../components/ui';
 import {colors} from '../../theme';
 import {useDependencies} from '../../utils/dependenciesContext';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import AlertsSection from './components/AlertsSection';
 import LanguageRow from './components/LanguageRow';
 import ProfileCard from './components/ProfileCard';
@@ -25,13 +24,7 @@ const SettingsScreen = () => {
   const {device} = useDependencies();
 
   return (
-    <ScreenLayout
-      header={
-        <>
-          <ScreenHeader title={t('common.tabs.Settings')} />
-          <ConnectionBanner />
-        </>
-      }>
+    <ScreenLayout header={<LiveHeader title={t('common.tabs.Settings')} />}>
       <ProfileCard />
       <AlertsSection />
       <Section title={t('settings.account')}>

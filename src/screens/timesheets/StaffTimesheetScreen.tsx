@@ -9,7 +9,6 @@ import QueryView from '../../components/QueryView';
 import {
   ActionButton,
   EmptyMessage,
-  ScreenHeader,
   ScreenLayout,
   Section,
   Skeleton,
@@ -17,7 +16,7 @@ import {
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import ShiftCard from './components/ShiftCard';
 import TotalsCard from './components/TotalsCard';
 import {useShopCalendar} from './useShopCalendar';
@@ -82,14 +81,11 @@ const StaffTimesheetScreen = ({
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            eyebrow={t('timesheets.staff.eyebrow')}
-            title={displayName}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          eyebrow={t('timesheets.staff.eyebrow')}
+          title={displayName}
+          onBack={navigation.goBack}
+        />
       }
       footer={
         <ActionButton

@@ -6,7 +6,6 @@ import {useGetTimesheetQuery} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
 import {
   ActionButton,
-  ScreenHeader,
   ScreenLayout,
   SegmentedControl,
   Skeleton,
@@ -14,7 +13,7 @@ import {
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {ScreenProps} from '../../types/navigation';
 import {addDays} from '../../utils/time';
-import ConnectionBanner from '../shared/live/ConnectionBanner';
+import LiveHeader from '../shared/live/LiveHeader';
 import RangeFields from './components/RangeFields';
 import TimesheetSummary from './components/TimesheetSummary';
 import {type DateRange, findRangeProblem, getWeek} from './dateRange';
@@ -42,13 +41,7 @@ const TimesheetsScreen = ({navigation}: ScreenProps<'Timesheets'>) => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            title={t('timesheets.title')}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader title={t('timesheets.title')} onBack={navigation.goBack} />
       }
       footer={
         <ActionButton

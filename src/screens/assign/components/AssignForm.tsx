@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
-import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getErrorCode} from '../../../api/errors';
 import {
@@ -13,7 +13,6 @@ import {
   ActionButton,
   Notice,
   ScreenLayout,
-  Section,
   useShowToast,
 } from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
@@ -23,7 +22,7 @@ import {isAvailable} from '../../../utils/rotation';
 import CustomerFields, {
   type CustomerValues,
 } from '../../shared/assignment/CustomerFields';
-import ServicePicker from '../../shared/assignment/ServicePicker';
+import ServiceField from '../../shared/assignment/ServiceField';
 import {getTechnicianSelection} from '../technicianSelection';
 import TechnicianSection from './TechnicianSection';
 
@@ -62,13 +61,11 @@ const AssignForm = ({
       note: '',
     },
   });
-  const {field: serviceField, fieldState: serviceState} = useController({
+  const {errors, dirtyFields} = form.formState;
+  const [serviceId, source] = useWatch({
     control: form.control,
-    name: 'serviceId',
-    rules: {required: t('assign.chooseService')},
+    name: ['serviceId', 'source'],
   });
-  const source = useWatch({control: form.control, name: 'source'});
-  const serviceId = serviceField.value;
   const selection = getTechnicianSelection(board, {
     serviceId,
     chosenId,
@@ -121,7 +118,6 @@ const AssignForm = ({
   const waitlistLabel = name
     ? t('assign.waitFor', {name})
     : t('assign.addToWaitlist');
-  const {customerLabel, note} = form.formState.dirtyFields;
 
   return (
     <FormProvider {...form}>
@@ -129,7 +125,7 @@ const AssignForm = ({
         header={header}
         footer={
           <>
-            <Notice message={serviceState.error?.message ?? formError} />
+            <Notice message={errors.serviceId?.message ?? formError} />
             {selection.isChoiceLost && !formError && (
               <Notice
                 tone="warning"
@@ -144,13 +140,7 @@ const AssignForm = ({
             />
           </>
         }>
-        <Section title={t('assign.service')}>
-          <ServicePicker
-            services={board.services}
-            selectedId={serviceId}
-            onSelect={serviceField.onChange}
-          />
-        </Section>
+        <ServiceField />
         <TechnicianSection
           selection={selection}
           service={board.services.find(({id}) => id === serviceId)}
@@ -160,7 +150,7 @@ const AssignForm = ({
       </ScreenLayout>
       <DiscardGuard
         {...discardGuardProps}
-        isDirty={!!(customerLabel || note)}
+        isDirty={!!(dirtyFields.customerLabel || dirtyFields.note)}
       />
     </FormProvider>
   );

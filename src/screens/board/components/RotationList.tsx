@@ -76,12 +76,13 @@ const RotationList = ({rotation, canReorder, onSelect}: Props) => {
         {rotation.map(entry => {
           const id = entry.membershipId;
           const displayIndex = displayOrder.indexOf(id);
+          const isDraggable = canReorder && isAvailable(entry);
           return (
             <MovableRow
               key={id}
               top={sumHeights(displayOrder.slice(0, displayIndex))}
               hasDivider={displayIndex > 0}
-              isDraggable={canReorder && isAvailable(entry)}
+              isDraggable={isDraggable}
               onHeightChange={height =>
                 setHeightsById(heights => ({...heights, [id]: height}))
               }
@@ -89,7 +90,7 @@ const RotationList = ({rotation, canReorder, onSelect}: Props) => {
               onDrop={distance => handleDrop(entry, distance)}>
               <RotationRow
                 entry={entry}
-                hasDragHandle={canReorder && isAvailable(entry)}
+                hasDragHandle={isDraggable}
                 onPress={() => onSelect(id)}
               />
             </MovableRow>

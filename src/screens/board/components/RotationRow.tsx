@@ -8,7 +8,7 @@ import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {selectMembershipId} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {colors, radii, sizes, spacing, tones} from '../../../theme';
-import {isAvailable, isNext} from '../../../utils/rotation';
+import {getDisplayStatus, isAvailable} from '../../../utils/rotation';
 import RotationChip from '../../shared/rotation/RotationChip';
 import {useCarryOverLabel} from '../../shared/rotation/useCarryOverLabel';
 import TurnMarks from './TurnMarks';
@@ -33,7 +33,7 @@ const RotationRow = ({entry, hasDragHandle, onPress}: Props) => {
     entry.displayName,
     isOwn && t('board.rotation.youLabel'),
     turnsLabel,
-    t(`common.status.${isNext(entry) ? 'next' : entry.status}`),
+    t(`common.status.${getDisplayStatus(entry)}`),
     carryOverLabel,
     ...entry.finishedTurns.map(turn => getService(turn.serviceId).name),
   ]

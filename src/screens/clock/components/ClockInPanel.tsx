@@ -11,8 +11,7 @@ import {
 import {selectShop} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {spacing} from '../../../theme';
-import ClockInErrorCard from '../../shared/clockIn/ClockInErrorCard';
-import LocationProblemCard from '../../shared/clockIn/LocationProblemCard';
+import ClockInProblem from '../../shared/clockIn/ClockInProblem';
 import ClockInButton from './ClockInButton';
 
 interface Props {
@@ -65,10 +64,7 @@ const ClockInPanel = ({workedTodayMin}: Props) => {
           </View>
         )}
       </View>
-      {problem && (
-        <LocationProblemCard problem={problem} onRecheck={setProblem} />
-      )}
-      {error && <ClockInErrorCard error={error} />}
+      <ClockInProblem problem={problem} error={error} onRecheck={setProblem} />
     </>
   );
 };

@@ -4,7 +4,7 @@ import {AppText, Touchable} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatCredit} from '../../../i18n/formatters';
 import {colors, sizes, spacing} from '../../../theme';
-import {isNext} from '../../../utils/rotation';
+import {getDisplayStatus} from '../../../utils/rotation';
 import RotationChip from '../../shared/rotation/RotationChip';
 import {NAME_COLUMN_WIDTH, type SheetRow} from '../turnSheet';
 
@@ -21,12 +21,11 @@ const TurnSheetRowHeader = ({
 }: Props) => {
   const {t} = useTranslation();
   const {formatTurns} = useFormatters();
-  const status = entry && isNext(entry) ? 'next' : (entry?.status ?? 'off');
   const spokenLabel = [
     entry && t('board.rotation.position', {position: entry.position}),
     record.displayName,
     formatTurns(record.turnCredit),
-    t(`common.status.${status}`),
+    t(`common.status.${getDisplayStatus(entry)}`),
   ]
     .filter(Boolean)
     .join(', ');

@@ -21,7 +21,7 @@ import {
   useSheetState,
 } from '../../../components/ui';
 import {useRunAction} from '../../../hooks/useRunAction';
-import {selectBoard} from '../../../redux/board/selectors';
+import {selectActiveTurn} from '../../../redux/board/selectors';
 import {selectMembershipId} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {
@@ -57,9 +57,7 @@ const AccessSection = ({member}: Props) => {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const isSelf = useAppSelector(selectMembershipId) === id;
-  const hasActiveTurn = useAppSelector(state =>
-    selectBoard(state)?.activeTurns.some(turn => turn.membershipId === id),
-  );
+  const hasActiveTurn = useAppSelector(state => !!selectActiveTurn(state, id));
   const [updateStaff] = useUpdateStaffMutation();
   const [removeStaff] = useRemoveStaffMutation();
   const [withdrawInvite] = useWithdrawInviteMutation();

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Membership} from '../../../api/generatedApi';
 import {StatusChip} from '../../../components/ui';
-import {selectBoard} from '../../../redux/board/selectors';
+import {selectRotationEntry} from '../../../redux/board/selectors';
 import {useAppSelector} from '../../../redux/store';
 import RotationChip from '../../shared/rotation/RotationChip';
 import {useIsInviteExpired} from '../useIsInviteExpired';
@@ -13,11 +13,7 @@ interface Props {
 const StaffStatusChip = ({member}: Props) => {
   const {t} = useTranslation();
   const isExpired = useIsInviteExpired(member);
-  const entry = useAppSelector(state =>
-    selectBoard(state)?.rotation.find(
-      ({membershipId}) => membershipId === member.id,
-    ),
-  );
+  const entry = useAppSelector(state => selectRotationEntry(state, member.id));
 
   switch (member.status) {
     case 'active':

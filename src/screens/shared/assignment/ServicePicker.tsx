@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {BoardService} from '../../../api/generatedApi';
 import {AppText, ColorDot, Touchable} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {selectActiveServices} from '../../../redux/board/selectors';
+import {useAppSelector} from '../../../redux/store';
 import {
   colors,
   getServiceColor,
@@ -14,50 +15,48 @@ import {
 import {joinDetails} from '../../../utils/text';
 
 interface Props {
-  services: BoardService[];
   selectedId: string;
   onSelect: (serviceId: string) => void;
 }
 
 /** A two-column grid of the services that are not archived. */
-const ServicePicker = ({services, selectedId, onSelect}: Props) => {
+const ServicePicker = ({selectedId, onSelect}: Props) => {
   const {t} = useTranslation();
   const {formatMinutes, formatTurns} = useFormatters();
+  const services = useAppSelector(selectActiveServices);
 
   return (
     <View
       role="radiogroup"
       aria-label={t('assign.service')}
       style={styles.grid}>
-      {services
-        .filter(service => !service.archived)
-        .map(({id, name, colorHex, durationMin, turnWeight}) => {
-          const {hex, tint} = getServiceColor(colorHex);
-          const isSelected = id === selectedId;
-          return (
-            <View key={id} style={styles.cell}>
-              <Touchable
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => onSelect(id)}
-                style={[
-                  styles.tile,
-                  isSelected && {borderColor: hex, backgroundColor: tint},
-                ]}>
-                <ColorDot color={hex} size={sizes.smallIcon} />
-                <View style={styles.text}>
-                  <AppText variant="row">{name}</AppText>
-                  <AppText variant="caption">
-                    {joinDetails(
-                      formatMinutes(durationMin),
-                      turnWeight !== 1 && formatTurns(turnWeight),
-                    )}
-                  </AppText>
-                </View>
-              </Touchable>
-            </View>
-          );
-        })}
+      {services.map(({id, name, colorHex, durationMin, turnWeight}) => {
+        const {hex, tint} = getServiceColor(colorHex);
+        const isSelected = id === selectedId;
+        return (
+          <View key={id} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(id)}
+              style={[
+                styles.tile,
+                isSelected && {borderColor: hex, backgroundColor: tint},
+              ]}>
+              <ColorDot color={hex} size={sizes.smallIcon} />
+              <View style={styles.text}>
+                <AppText variant="row">{name}</AppText>
+                <AppText variant="caption">
+                  {joinDetails(
+                    formatMinutes(durationMin),
+                    turnWeight !== 1 && formatTurns(turnWeight),
+                  )}
+                </AppText>
+              </View>
+            </Touchable>
+          </View>
+        );
+      })}
     </View>
   );
 };

@@ -8,7 +8,7 @@ interface Props {
   onRecheck: (problem: LocationProblem | null) => void;
 }
 
-/** Explains why the last attempt of `useStaffClockIn` failed, if it did. */
+/** Explains why the last clock-in failed, if it did. */
 const ClockInProblem = ({problem, error, onRecheck}: Props) =>
   problem ? (
     <LocationProblemCard problem={problem} onRecheck={onRecheck} />

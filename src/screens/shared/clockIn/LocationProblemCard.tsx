@@ -5,15 +5,14 @@ import Radar from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
 import ProblemCard from '../../../components/ProblemCard';
 import {ActionButton} from '../../../components/ui';
 import {
   findSettingsProblem,
   type LocationProblem,
 } from '../../../hooks/useLocationFix';
+import {useOnForeground} from '../../../hooks/useOnForeground';
 import {useDependencies} from '../../../utils/dependenciesContext';
 
 const ICONS: Record<LocationProblem, LucideIcon> = {
@@ -34,7 +33,7 @@ const SETTINGS_PROBLEMS: LocationProblem[] = [
 interface Props {
   problem: LocationProblem;
   /** Called on a return from the OS settings with the problem that remains, or null. */
-  onRecheck?: (problem: LocationProblem | null) => void;
+  onRecheck: (problem: LocationProblem | null) => void;
 }
 
 const LocationProblemCard = ({problem, onRecheck}: Props) => {
@@ -42,16 +41,11 @@ const LocationProblemCard = ({problem, onRecheck}: Props) => {
   const {device, location} = useDependencies();
   const isSettingsProblem = SETTINGS_PROBLEMS.includes(problem);
 
-  useEffect(() => {
-    if (isSettingsProblem && onRecheck) {
-      const subscription = AppState.addEventListener('change', state => {
-        if (state === 'active') {
-          findSettingsProblem(location, location.getPermission).then(onRecheck);
-        }
-      });
-      return () => subscription.remove();
+  useOnForeground(() => {
+    if (isSettingsProblem) {
+      findSettingsProblem(location, location.getPermission).then(onRecheck);
     }
-  }, [isSettingsProblem, location, onRecheck]);
+  });
 
   return (
     <ProblemCard

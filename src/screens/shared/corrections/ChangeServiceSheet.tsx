@@ -4,8 +4,6 @@ import {useChangeTurnServiceMutation} from '../../../api/generatedApi';
 import {ActionButton, AppText, ModalSheet} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useRunAction} from '../../../hooks/useRunAction';
-import {selectActiveServices} from '../../../redux/board/selectors';
-import {useAppSelector} from '../../../redux/store';
 import ServicePicker from '../assignment/ServicePicker';
 import type {CorrectionSheetProps} from './turnCorrections';
 
@@ -19,7 +17,6 @@ const ChangeServiceSheet = ({
   const {getService} = useBoardLookups();
   const runAction = useRunAction();
   const [changeTurnService] = useChangeTurnServiceMutation();
-  const services = useAppSelector(selectActiveServices);
   const [selectedId, setSelectedId] = useState<string>();
   const serviceId = selectedId ?? turn.serviceId;
 
@@ -51,11 +48,7 @@ const ChangeServiceSheet = ({
           onPress={handleSave}
         />
       }>
-      <ServicePicker
-        services={services}
-        selectedId={serviceId}
-        onSelect={setSelectedId}
-      />
+      <ServicePicker selectedId={serviceId} onSelect={setSelectedId} />
       <AppText variant="secondary">{t('desk.correct.service.hint')}</AppText>
     </ModalSheet>
   );

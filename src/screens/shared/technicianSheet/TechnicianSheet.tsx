@@ -2,7 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, ModalSheet, useSheetState} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {selectBoard, selectTurnRecord} from '../../../redux/board/selectors';
+import {
+  selectBoard,
+  selectRotationEntry,
+  selectTurnRecord,
+} from '../../../redux/board/selectors';
 import {selectIsManager} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {spacing} from '../../../theme';
@@ -32,7 +36,9 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
   const board = useAppSelector(selectBoard);
   const rotation = board?.rotation ?? [];
   const record = useAppSelector(state => selectTurnRecord(state, membershipId));
-  const entry = rotation.find(item => item.membershipId === membershipId);
+  const entry = useAppSelector(state =>
+    selectRotationEntry(state, membershipId),
+  );
   const turnSheet = useSheetState<RecordedTurn>();
   const clockOutPrompt = useSheetState<string>();
   const carryOverLabel = useCarryOverLabel(entry);

@@ -7,11 +7,10 @@ import {
   ActionButton,
   FormInput,
   Notice,
-  ScreenHeader,
   ScreenLayout,
 } from '../../../components/ui';
 import {useDependencies} from '../../../utils/dependenciesContext';
-import ConnectionBanner from '../../shared/live/ConnectionBanner';
+import LiveHeader from '../../shared/live/LiveHeader';
 import {type ShiftFormOptions, useShiftForm} from '../useShiftForm';
 import {useShopCalendar} from '../useShopCalendar';
 import BreakFields from './BreakFields';
@@ -36,16 +35,11 @@ const ShiftForm = ({displayName, date, ...options}: Props) => {
   return (
     <ScreenLayout
       header={
-        <>
-          <ScreenHeader
-            eyebrow={displayName}
-            title={t(
-              `timesheets.editor.${shift ? 'correctTitle' : 'addTitle'}`,
-            )}
-            onBack={navigation.goBack}
-          />
-          <ConnectionBanner />
-        </>
+        <LiveHeader
+          eyebrow={displayName}
+          title={t(`timesheets.editor.${shift ? 'correctTitle' : 'addTitle'}`)}
+          onBack={navigation.goBack}
+        />
       }
       footer={
         <>
