@@ -29,6 +29,14 @@ test('more than three names are abbreviated', () => {
   );
 });
 
+test('abbreviated services are not counted as people in Vietnamese', () => {
+  const {formatNames} = createFormatters(createI18n('vi').t, 'UTC');
+
+  expect(formatNames(['Gel', 'Dip', 'Wax', 'Spa'], 'services')).toBe(
+    'Gel, Dip và 2 dịch vụ nữa',
+  );
+});
+
 test.each([
   [['vi-US', 'en-US'], 'vi'],
   [['ko-KR', 'es-MX'], 'es'],

@@ -128,12 +128,15 @@ export function createFormatters(t: TFunction, timeZone: string) {
       }),
 
     /** `Linh and Hana`, or `Linh, Hana and 4 others`. */
-    formatNames(names: string[]): string {
+    formatNames(
+      names: string[],
+      kind: 'people' | 'services' = 'people',
+    ): string {
       const items =
         names.length > MAX_LISTED_NAMES
           ? [
               ...names.slice(0, 2),
-              t('common.others', {count: names.length - 2}),
+              t(`common.others.${kind}`, {count: names.length - 2}),
             ]
           : names;
       return items.length > 1

@@ -39,8 +39,6 @@ export default {
   offlineMessage:
     'Clocking in needs the internet. Check your Wi-Fi or mobile data, then try again.',
   workedEarlier: 'You worked {{duration}} today',
-  meters: '{{meters}} m',
-  kilometers: '{{kilometers}} km',
   outOfZone: {
     title: "You're about {{distance}} from the shop",
     message:
@@ -67,12 +65,12 @@ export default {
   startBreak: 'Start Break',
   endBreak: 'End Break',
   breakStarted: 'Enjoy your break',
-  breakEnded: "You're back in line",
+  breakEnded: "You're back in the rotation",
   startedAutomatically: 'Started automatically',
   startedAt: 'Started {{time}}',
   breakLeft: 'of your break left',
   breakOver: 'Your break is over',
-  backAt: 'Back in line at {{time}}',
+  backAt: 'Back at {{time}}',
   thisShift: 'This shift',
   showAll: 'Show all {{total}}',
   showLatest: 'Show latest',
@@ -89,7 +87,6 @@ export default {
     notStarted: 'Not started',
   },
   earlierShift: {
-    title: 'Clocked in since {{day}}',
     message:
       'That shift is still open. If you forgot to clock out, ask your manager to close it at the time you left.',
     managerMessage:

@@ -16,11 +16,17 @@ export default {
   decrease: 'Decrease: {{label}}',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  meters: '{{meters}} m',
+  kilometers: '{{kilometers}} km',
   turns_one: '{{credit}} turn',
   turns_other: '{{credit}} turns',
   list: '{{first}} and {{last}}',
-  others_one: '{{count}} other',
-  others_other: '{{count}} others',
+  others: {
+    people_one: '{{count}} other',
+    people_other: '{{count}} others',
+    services_one: '{{count}} other service',
+    services_other: '{{count}} other services',
+  },
   staleData: "Couldn't update. This may be out of date.",
   offline: {
     title: 'No connection',
@@ -50,6 +56,10 @@ export default {
     busy: 'Busy',
     on_break: 'On break',
     off: 'Off',
+  },
+  role: {
+    technician: 'Technician',
+    manager: 'Manager',
   },
   source: {
     walk_in: 'Walk-in',

@@ -177,7 +177,6 @@ export default {
       "For anyone without their phone. Your location confirms that you're at the shop.",
     withoutLocation:
       "For anyone without their phone. You're clocked in, so no location is needed.",
-    noPhone: 'No phone',
     emptyTitle: 'No one left to clock in',
     emptyMessage:
       "Someone missing? Add them to your staff. They don't need a phone or an email.",

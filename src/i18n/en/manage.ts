@@ -12,7 +12,6 @@ export default {
     staffCount_other: '{{count}} people',
     inviteCount_one: '{{count}} invited',
     inviteCount_other: '{{count}} invited',
-    turnRules: 'Turn rules',
     requestsCount: 'Requests count as turns',
     requestsAreFree: "Requests don't count as turns",
     timesheetsDetail: 'Hours, corrections and export',
@@ -64,7 +63,6 @@ export default {
     east: 'east',
     west: 'west',
     radius: 'Radius',
-    meters: '{{meters}} m',
     poorFix:
       'This location could be {{accuracyM}} m off, which may stop staff clocking in. Try again near a window, or paste the coordinates.',
     unknownAccuracy:
@@ -183,11 +181,6 @@ export default {
       invited: 'Invited',
       expired: 'Code expired',
       inactive: 'Deactivated',
-    },
-    you: 'You',
-    roles: {
-      manager: 'Manager',
-      technician: 'Technician',
     },
     noPhone: 'No phone',
     empty: {

@@ -1,8 +1,4 @@
 export default {
-  role: {
-    technician: 'Technician',
-    manager: 'Manager',
-  },
   alerts: 'Turn alerts',
   notifications: {
     title: 'Notifications',

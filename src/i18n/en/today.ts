@@ -27,7 +27,6 @@ export default {
     earlierDay: 'If you did work, a manager can add the shift.',
     openShift: 'Your open shift counts on the day it began, {{day}}.',
     showDay: 'Show {{day}}',
-    openClock: 'Go to Clock',
   },
   correction: {
     correctedBy: 'Corrected by {{name}}',

@@ -33,7 +33,7 @@ export default {
     title: 'Restablecer contraseña',
     heading: 'Pide un código a tu gerente',
     message:
-      'Lo encontrará junto a tu nombre en la lista del personal. Dura 15 minutos.',
+      'Lo obtiene al abrir tu nombre en Gestión, Personal. Dura 15 minutos.',
     code: 'Código de acceso',
     submit: 'Guardar y entrar',
     managerHelp:

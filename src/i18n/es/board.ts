@@ -7,7 +7,7 @@ export default {
     message: 'La rotación empieza con la primera persona que marque entrada.',
   },
   goToClock: 'Ir al Reloj',
-  sinceDay: 'Entrada desde el {{day}}',
+  sinceDay: 'En jornada desde el {{day}}',
   freeFor: 'libre hace {{duration}}',
   breakLeft: 'Descanso · {{duration}}',
   freeFirst: '{{name}} debería quedar libre primero, en unos {{duration}}',
@@ -24,8 +24,7 @@ export default {
     onBreak: 'En descanso',
     breakLeft: 'Quedan {{time}}',
     breakReturn: 'Si vuelves ahora, quedas en el n.º {{position}}',
-    endBreak: 'Terminar descanso',
-    off: 'Sin entrada',
+    off: 'Sin marcar entrada',
     offHint: 'Marca entrada para unirte a la rotación',
     whyHint: 'Explica tu posición',
   },
@@ -50,22 +49,24 @@ export default {
     tie_break_other: 'Empate con {{names}}',
   },
   behindCount: {
-    moved_by_manager: '{{number}} por gerencia',
+    moved_by_manager: '{{number}} por decisión de gerencia',
     fewer_turns: '{{number}} con menos turnos',
-    free_longer: '{{number}} con más tiempo libre',
+    free_longer: '{{number}} con más espera',
     clocked_in_earlier: '{{number}} con entrada anterior',
     tie_break: '{{number}} en empate',
   },
   nextUp: {
     label: 'Sigue',
     nobody: 'Nadie está libre',
-    assign: 'Asignar un turno',
   },
   rotation: {
     title: 'Rotación',
-    available: '{{number}} disp.',
-    busy: '{{number}} con cliente',
-    on_break: '{{number}} en descanso',
+    available_one: '{{count}} disponible',
+    available_other: '{{count}} disponibles',
+    busy_one: '{{count}} con cliente',
+    busy_other: '{{count}} con cliente',
+    on_break_one: '{{count}} en descanso',
+    on_break_other: '{{count}} en descanso',
     dragHint: 'Arrastra para ordenar',
     findMe: 'Buscarme',
     position: 'Posición {{position}}',
@@ -83,11 +84,11 @@ export default {
     fewer_turns:
       '{{first}} tiene menos turnos: {{firstValue}} frente a {{secondValue}}.',
     free_longer:
-      'Mismos turnos. {{first}} lleva más tiempo libre: terminó a las {{firstValue}}, frente a las {{secondValue}}',
+      'Mismos turnos. {{first}} lleva más tiempo libre: su último turno terminó antes ({{firstValue}} frente a {{secondValue}}).',
     no_turn_yet:
-      'Misma cuenta, pero {{first}} aún no termina un turno que cuente hoy.',
+      'Mismo conteo, pero {{first}} aún no termina un turno que cuente hoy.',
     clocked_in_earlier:
-      'Mismos turnos. {{first}} llegó antes: {{firstValue}} frente a {{secondValue}}',
+      'Mismos turnos. {{first}} llegó antes ({{firstValue}} frente a {{secondValue}}).',
     tie_break: 'Empate en todo, así que el orden es fijo.',
     only: 'Nadie más está disponible ahora.',
     busy: 'Está con un cliente, así que va después de quienes están disponibles. Si termina ahora, queda en la posición {{position}}.',
@@ -138,6 +139,6 @@ export default {
   },
   alert: {
     assigned: 'Tienes un turno nuevo',
-    dismiss: 'Descartar',
+    dismiss: 'Cerrar aviso',
   },
 } satisfies typeof en;

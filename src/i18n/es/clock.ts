@@ -42,8 +42,6 @@ export default {
   offlineMessage:
     'Para marcar entrada necesitas internet. Revisa el Wi-Fi o los datos móviles e inténtalo de nuevo.',
   workedEarlier: 'Hoy trabajaste {{duration}}',
-  meters: '{{meters}} m',
-  kilometers: '{{kilometers}} km',
   outOfZone: {
     title: 'Estás a unos {{distance}} del salón',
     message:
@@ -92,7 +90,6 @@ export default {
     notStarted: 'Sin empezar',
   },
   earlierShift: {
-    title: 'Entrada abierta desde el {{day}}',
     message:
       'Esa jornada sigue abierta. Si olvidaste marcar salida, pide a tu gerente que la cierre a la hora en que te fuiste.',
     managerMessage:

@@ -18,15 +18,21 @@ export default {
   decrease: 'Reducir: {{label}}',
   minutes: '{{minutes}}\u00a0min',
   hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+  meters: '{{meters}} m',
+  kilometers: '{{kilometers}} km',
   turns_one: '{{credit}} turno',
   turns_other: '{{credit}} turnos',
   list: '{{first}} y {{last}}',
-  others_one: '{{count}} más',
-  others_other: '{{count}} más',
+  others: {
+    people_one: '{{count}} más',
+    people_other: '{{count}} más',
+    services_one: '{{count}} servicio más',
+    services_other: '{{count}} servicios más',
+  },
   staleData: 'No se pudo actualizar. Puede estar desactualizado.',
   offline: {
     title: 'Sin conexión',
-    message: 'Revisa el Wi-Fi o los datos móviles y vuelve a intentarlo.',
+    message: 'Revisa el Wi-Fi o los datos móviles y inténtalo de nuevo.',
   },
   loadFailed: {
     title: 'Algo salió mal',
@@ -52,6 +58,10 @@ export default {
     busy: 'Con cliente',
     on_break: 'En descanso',
     off: 'Fuera',
+  },
+  role: {
+    technician: 'Manicurista',
+    manager: 'Gerente',
   },
   source: {
     walk_in: 'Sin cita',

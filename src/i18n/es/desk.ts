@@ -104,8 +104,8 @@ export default {
         '{{actor}} cambió el turno de {{name}} de {{previousService}} a {{service}}.',
     },
     credit: {
-      added: '{{actor}} sumó {{turns}} a la cuenta de {{name}}.',
-      subtracted: '{{actor}} restó {{turns}} de la cuenta de {{name}}.',
+      added: '{{actor}} sumó {{turns}} al conteo de {{name}}.',
+      subtracted: '{{actor}} restó {{turns}} del conteo de {{name}}.',
       late_arrival:
         '{{name}} llegó más tarde y empezó a la par de los demás, con {{turns}}.',
     },
@@ -156,7 +156,7 @@ export default {
   staff: {
     openTurn: 'Abrir turno',
     startBreak: 'Dar descanso',
-    endBreak: 'Fin del descanso',
+    endBreak: 'Terminar descanso',
     clockIn: 'Marcar entrada',
     clockOut: 'Marcar salida',
     closeShift: 'Cerrar jornada',
@@ -174,17 +174,16 @@ export default {
     isClockedOut: '{{name}} ya marcó salida.',
   },
   clockIn: {
-    title: 'Marcar una entrada',
+    title: 'Marcar la entrada de alguien',
     label: 'Marcar la entrada de {{name}}',
-    action: 'Entrada',
+    action: 'Marcar',
     withLocation:
       'Para quien no tenga su teléfono. Tu ubicación confirma que estás en el salón.',
     withoutLocation:
       'Para quien no tenga su teléfono. Ya marcaste entrada, así que no hace falta la ubicación.',
-    noPhone: 'Sin teléfono',
     emptyTitle: 'No falta nadie',
     emptyMessage:
-      '¿Falta alguien? Agrégalo a tu personal. No necesita teléfono ni correo.',
+      '¿Falta alguien? Agrega a esa persona a tu personal. No necesita teléfono ni correo.',
     openStaff: 'Ir a Personal',
   },
   correct: {
@@ -220,12 +219,12 @@ export default {
     nobody: 'Nadie más está libre ahora.',
   },
   adjust: {
-    title: 'Ajustar cuenta',
+    title: 'Ajustar conteo',
     now: 'Ahora',
     after: 'Después',
     amount: 'Cambio en turnos',
-    later: 'Con una cuenta más alta se espera más al siguiente cliente.',
-    sooner: 'Con una cuenta más baja el siguiente cliente llega antes.',
+    later: 'Con un conteo más alto se espera más al siguiente cliente.',
+    sooner: 'Con un conteo más bajo el siguiente cliente llega antes.',
     reason: 'Motivo',
     reasonHint: 'Todo el salón puede leerlo en el historial.',
     quickReasons: 'Motivos comunes',
@@ -237,7 +236,7 @@ export default {
     },
     add: 'Sumar {{turns}}',
     subtract: 'Restar {{turns}}',
-    done: 'La cuenta de {{name}} cambió en {{amount}}',
+    done: 'El conteo de {{name}} cambió en {{amount}}',
   },
   rules: {
     title: 'Reglas de turnos',
@@ -263,7 +262,7 @@ export default {
     start_at_minimum: {
       title: 'Empieza a la par de los demás',
       detail:
-        'Empieza con la cuenta más baja del momento, sin recuperar turnos.',
+        'Empieza con el conteo más bajo del momento, sin recuperar turnos.',
     },
     breaks: 'Descansos automáticos',
     breakLimit: {

@@ -2,14 +2,14 @@ import type en from '../en/errors';
 
 export default {
   NO_CONNECTION: 'Sin conexión',
-  VALIDATION_FAILED: 'Hay un dato no válido. Revísalo y vuelve a intentarlo.',
+  VALIDATION_FAILED: 'Hay un dato no válido. Revísalo y inténtalo de nuevo.',
   UNAUTHENTICATED: 'Se cerró tu sesión. Vuelve a iniciarla para continuar.',
   INVALID_CREDENTIALS: 'El correo o la contraseña no son correctos.',
   MEMBERSHIP_INACTIVE:
     'Se desactivó tu acceso a este salón. Habla con tu gerente.',
   NO_SHOP: 'Aún no perteneces a ningún salón.',
   SHOP_INACTIVE: 'Cuenta del salón inactiva',
-  FORBIDDEN: 'Solo la gerencia puede hacer eso.',
+  FORBIDDEN: 'Solo gerencia puede hacer eso.',
   NOT_FOUND: 'Eso ya no existe.',
   FINISH_TURN_FIRST: 'Termina tu turno primero',
   TECHNICIAN_UNAVAILABLE: 'Esa persona no está disponible ahora.',
@@ -30,11 +30,11 @@ export default {
   LAST_MANAGER: 'El salón necesita gerente. Primero nombra a otra persona.',
   SHIFT_OVERLAP: 'Este horario se cruza con otra jornada.',
   SHIFT_CHANGED:
-    'Esta jornada cambió mientras la editabas. Revísala y vuelve a intentarlo.',
-  PAYLOAD_TOO_LARGE: 'Es demasiado texto. Acórtalo y vuelve a intentarlo.',
+    'Esta jornada cambió mientras la editabas. Revísala y inténtalo de nuevo.',
+  PAYLOAD_TOO_LARGE: 'Es demasiado texto. Acórtalo y inténtalo de nuevo.',
   OUT_OF_ZONE: 'Solo se puede marcar la entrada en el salón.',
   LOW_ACCURACY:
-    'Tu ubicación no es precisa. Acércate a una ventana y vuelve a intentarlo.',
+    'Tu ubicación no es precisa. Acércate a una ventana y inténtalo de nuevo.',
   LOCATION_REQUIRED:
     'Se necesita tu ubicación para confirmar que estás en el salón.',
   INVALID_INVITE_CODE:
@@ -45,8 +45,8 @@ export default {
   TIME_IN_FUTURE: 'Esa hora todavía no ha llegado.',
   BREAK_OUTSIDE_SHIFT: 'El descanso debe estar dentro de la jornada.',
   BREAK_OVERLAP: 'Dos descansos se cruzan.',
-  RATE_LIMITED: 'Demasiados intentos. Espera 15 minutos y vuelve a intentarlo.',
-  INTERNAL_ERROR: 'Algo salió mal. Vuelve a intentarlo.',
+  RATE_LIMITED: 'Demasiados intentos. Espera 15 minutos y inténtalo de nuevo.',
+  INTERNAL_ERROR: 'Algo salió mal. Inténtalo de nuevo.',
   DATABASE_UNAVAILABLE:
     'Turnbloom no está disponible por ahora. Inténtalo en un momento.',
 } satisfies typeof en;

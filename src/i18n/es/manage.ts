@@ -14,7 +14,6 @@ export default {
     staffCount_other: '{{count}} personas',
     inviteCount_one: '{{count}} invitación',
     inviteCount_other: '{{count}} invitaciones',
-    turnRules: 'Reglas de turnos',
     requestsCount: 'Las peticiones cuentan',
     requestsAreFree: 'Las peticiones no cuentan',
     timesheetsDetail: 'Horas, correcciones y exportación',
@@ -31,11 +30,11 @@ export default {
       detail: 'Nombre y zona de entrada',
     },
     services: {
-      title: 'Añade tus servicios',
-      detail: 'Un toque añade los habituales',
+      title: 'Agrega tus servicios',
+      detail: 'Un toque agrega los habituales',
     },
     staff: {
-      title: 'Añade a tu personal',
+      title: 'Agrega a tu personal',
       detail: 'Con o sin teléfono',
     },
   },
@@ -58,7 +57,7 @@ export default {
     useLocation: 'Usar mi ubicación actual',
     coordinates: 'Coordenadas',
     coordinatesHint:
-      '¿No estás en el salón? Mantenlo pulsado en una app de mapas y copia los dos números.',
+      '¿No estás en el salón? Mantén presionado su punto en una app de mapas y copia los dos números.',
     readAs:
       'Centro: {{latitude}}° {{latHemisphere}}, {{longitude}}° {{lngHemisphere}}',
     north: 'norte',
@@ -66,7 +65,6 @@ export default {
     east: 'este',
     west: 'oeste',
     radius: 'Radio',
-    meters: '{{meters}} m',
     poorFix:
       'Esta ubicación puede desviarse {{accuracyM}} m e impedir marcar entrada. Prueba junto a una ventana o pega las coordenadas.',
     unknownAccuracy:
@@ -115,15 +113,15 @@ export default {
   },
   services: {
     title: 'Servicios',
-    add: 'Añadir servicio',
+    add: 'Agregar servicio',
     edit: 'Editar servicio',
     empty: {
       title: '¿Qué ofrece tu salón?',
       message: 'Empieza con los habituales. Puedes cambiarlos o archivarlos.',
     },
-    addStarterSet: 'Añadir estos servicios',
-    addOwn: 'Añadir los míos',
-    starterSetAdded: 'Servicios añadidos',
+    addStarterSet: 'Agregar estos servicios',
+    addOwn: 'Agregar los míos',
+    starterSetAdded: 'Servicios agregados',
     archivedSection: 'Archivados',
     name: 'Nombre',
     color: 'Color · {{color}}',
@@ -131,7 +129,7 @@ export default {
     duration: 'Duración',
     weight: 'Turnos que cuenta',
     weightHint: {
-      none: 'No cuenta. La persona conserva su lugar en la rotación.',
+      none: 'No cuenta. La persona conserva su posición en la rotación.',
       half: 'Medio turno, para trabajos rápidos. Dos equivalen a un turno.',
       one: 'Un turno completo, como la mayoría.',
       oneAndHalf: 'Turno y medio, para trabajos más largos.',
@@ -141,7 +139,7 @@ export default {
     archive: 'Archivar servicio',
     archiveTitle: '¿Archivar {{name}}?',
     archiveMessage:
-      'Ya no se podrá asignar. Los turnos pasados y activos lo conservan, y puedes restaurarlo cuando quieras.',
+      'Ya no se podrá asignar. Los turnos pasados y en curso lo conservan, y puedes restaurarlo cuando quieras.',
     archived: 'Se archivó {{name}}',
     archivedNotice: 'Este servicio está archivado y no se puede asignar.',
     restore: 'Restaurar servicio',
@@ -173,7 +171,7 @@ export default {
   },
   staff: {
     title: 'Personal',
-    add: 'Añadir a alguien',
+    add: 'Agregar a alguien',
     sections: {
       active: 'Trabajan aquí',
       invited: 'Invitaciones',
@@ -184,15 +182,10 @@ export default {
       expired: 'Código vencido',
       inactive: 'Sin acceso',
     },
-    you: 'Tú',
-    roles: {
-      manager: 'Gerente',
-      technician: 'Manicurista',
-    },
     noPhone: 'Sin teléfono',
     empty: {
       title: 'Por ahora solo estás tú',
-      message: 'Añade a tu personal para que marque entrada y reciba turnos.',
+      message: 'Agrega a tu personal para que marque entrada y reciba turnos.',
     },
     missing: {
       title: 'Ya no está en tu personal',
@@ -207,8 +200,8 @@ export default {
     withPhone: 'Con teléfono',
     noPhoneHint:
       'Tú marcas su entrada e inicias y terminas sus turnos. Puedes enviarle una invitación después.',
-    addWithoutPhone: 'Añadir al personal',
-    added: 'Se añadió a {{name}}',
+    addWithoutPhone: 'Agregar al personal',
+    added: 'Se agregó a {{name}}',
     saved: 'Cambios guardados',
     rename: 'Cambiar nombre',
     access: 'Acceso',
@@ -219,7 +212,7 @@ export default {
     all: 'Hace todos los servicios',
     some: 'Hace {{skillCount}} de {{serviceCount}} servicios',
     explanation:
-      'Marca lo que hace {{name}}. Para lo demás se propone a la siguiente persona y {{name}} conserva su lugar.',
+      'Marca lo que hace {{name}}. Para lo demás se propone a la siguiente persona y {{name}} conserva su posición.',
   },
   invite: {
     section: 'Invitación',
@@ -251,17 +244,17 @@ export default {
   },
   actions: {
     promote: {
-      label: 'Hacer gerente',
+      label: 'Nombrar gerente',
       detail: 'Para la recepción o la dirección',
-      title: '¿Hacer gerente a {{name}}?',
+      title: '¿Nombrar gerente a {{name}}?',
       message:
         '{{name}} podrá asignar turnos, ver y corregir las horas de todos y cambiar el salón y su personal, incluso a ti.',
       success: '{{name}} ahora es gerente',
     },
     demote: {
-      label: 'Hacer manicurista',
+      label: 'Cambiar a manicurista',
       detail: 'Recibe turnos, pero ya no gestiona',
-      title: '¿Hacer manicurista a {{name}}?',
+      title: '¿Cambiar a {{name}} a manicurista?',
       message:
         '{{name}} ya no podrá gestionar el salón ni asignar turnos. Solo alguien de gerencia puede deshacerlo.',
       success: '{{name}} ahora es manicurista',

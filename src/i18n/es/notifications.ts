@@ -7,7 +7,7 @@ export default {
   },
   turnAssigned: 'Es tu turno',
   turnCancelled: 'Tu turno se canceló',
-  nextBody: 'Estás en el primer lugar de la rotación.',
+  nextBody: 'Estás en la primera posición de la rotación.',
   breakStarted: {
     auto: 'Es hora de tu descanso',
     manual: 'Tu gerente inició tu descanso',

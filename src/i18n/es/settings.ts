@@ -1,10 +1,6 @@
 import type en from '../en/settings';
 
 export default {
-  role: {
-    technician: 'Manicurista',
-    manager: 'Gerente',
-  },
   alerts: 'Avisos de turno',
   notifications: {
     title: 'Notificaciones',

@@ -24,15 +24,15 @@ export default {
   staff: {
     title: 'Personal',
     eyebrow: 'Registro de horas',
-    inactive: 'Ya no trabaja aquí',
+    inactive: 'Sin acceso',
     noHours: 'Sin horas',
   },
   empty: {
     title: 'No hay jornadas en estos días',
     staffMessage:
-      'Si trabajó algún día sin marcar entrada, añade la jornada abajo.',
+      'Si trabajó algún día sin marcar entrada, agrega la jornada abajo.',
     shopMessage:
-      'No hay horas en estos días. Para añadir una jornada, toca un nombre.',
+      'No hay horas en estos días. Para agregar una jornada, toca un nombre.',
   },
   export: {
     action: 'Exportar CSV',
@@ -57,7 +57,7 @@ export default {
   },
   editor: {
     correctTitle: 'Corregir jornada',
-    addTitle: 'Añadir una jornada',
+    addTitle: 'Agregar una jornada',
     shopTimeZone: 'Las horas son las del salón, no las de este teléfono.',
     clockIn: 'Entrada',
     clockOut: 'Salida',
@@ -81,7 +81,7 @@ export default {
       end: 'Fin',
       startOf: 'Inicio del descanso {{number}}',
       endOf: 'Fin del descanso {{number}}',
-      add: 'Añadir un descanso',
+      add: 'Agregar un descanso',
       remove: 'Quitar el descanso {{number}}',
       open: 'Sigue en este descanso.',
       shortened: 'Terminará a la hora de salida.',
@@ -94,14 +94,14 @@ export default {
     reasonPlaceholder: 'Por ejemplo: olvidó marcar salida',
     reasonHint: '{{name}} verá este cambio y tu motivo.',
     saveCorrection: 'Guardar corrección',
-    saveAddition: 'Añadir jornada',
+    saveAddition: 'Agregar jornada',
     changed:
       'Esta jornada acaba de cambiar. Tus cambios siguen aquí: revisa las horas y guarda.',
     hasActiveTurn:
-      'Esta persona tiene un turno activo. Termínalo o cancélalo primero en Turnos.',
+      'Esta persona tiene un turno en curso. Termínalo o cancélalo primero en Turnos.',
     saved: {
       corrected: 'Jornada corregida',
-      added: 'Jornada añadida',
+      added: 'Jornada agregada',
       unchanged: 'No cambió ninguna hora',
     },
   },

@@ -29,7 +29,6 @@ export default {
     earlierDay: 'Si trabajaste, gerencia puede agregar la jornada.',
     openShift: 'Tu jornada abierta cuenta en el día en que empezó: {{day}}.',
     showDay: 'Ver {{day}}',
-    openClock: 'Ir al Reloj',
   },
   correction: {
     correctedBy: 'Corregida por {{name}}',

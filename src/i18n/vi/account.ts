@@ -30,7 +30,7 @@ export default {
     title: 'Đặt lại mật khẩu',
     heading: 'Hỏi quản lý để lấy mã',
     message:
-      'Quản lý tạo mã ở tên của bạn trong danh sách nhân viên. Mã dùng được 15 phút.',
+      'Quản lý mở tên của bạn trong mục Nhân viên để lấy mã. Mã dùng được 15 phút.',
     code: 'Mã đăng nhập',
     submit: 'Lưu và đăng nhập',
     managerHelp: 'Quản lý lấy mã từ người vận hành Turnbloom cho tiệm.',
@@ -48,7 +48,7 @@ export default {
     message:
       '{{shopName}} hiện không dùng được Turnbloom. Giờ làm và tua của bạn vẫn được giữ. Hãy hỏi chủ tiệm.',
     checkAgain: 'Kiểm tra lại',
-    stillInactive: 'Tiệm vẫn đang ngưng hoạt động.',
+    stillInactive: 'Tiệm vẫn đang ngừng hoạt động.',
   },
   changePassword: {
     title: 'Đổi mật khẩu',

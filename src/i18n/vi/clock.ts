@@ -41,8 +41,6 @@ export default {
   offlineMessage:
     'Cần có mạng để vào ca. Hãy kiểm tra Wi-Fi hoặc dữ liệu di động rồi thử lại.',
   workedEarlier: 'Hôm nay bạn đã làm {{duration}}',
-  meters: '{{meters}} m',
-  kilometers: '{{kilometers}} km',
   outOfZone: {
     title: 'Bạn đang cách tiệm khoảng {{distance}}',
     message:
@@ -91,7 +89,6 @@ export default {
     notStarted: 'Chưa bắt đầu',
   },
   earlierShift: {
-    title: 'Vào ca từ {{day}}',
     message:
       'Ca đó vẫn đang mở. Nếu bạn quên ra ca, hãy nhờ quản lý đóng ca đúng giờ bạn về.',
     managerMessage:

@@ -18,11 +18,17 @@ export default {
   decrease: 'Giảm: {{label}}',
   minutes: '{{minutes}}\u00a0phút',
   hoursAndMinutes: '{{hours}}\u00a0giờ {{minutes}}\u00a0phút',
+  meters: '{{meters}} m',
+  kilometers: '{{kilometers}} km',
   turns_one: '{{credit}} tua',
   turns_other: '{{credit}} tua',
   list: '{{first}} và {{last}}',
-  others_one: '{{count}} người nữa',
-  others_other: '{{count}} người nữa',
+  others: {
+    people_one: '{{count}} người nữa',
+    people_other: '{{count}} người nữa',
+    services_one: '{{count}} dịch vụ nữa',
+    services_other: '{{count}} dịch vụ nữa',
+  },
   staleData: 'Chưa cập nhật được. Thông tin có thể đã cũ.',
   offline: {
     title: 'Không có kết nối',
@@ -52,6 +58,10 @@ export default {
     busy: 'Có khách',
     on_break: 'Đang nghỉ',
     off: 'Ngoài ca',
+  },
+  role: {
+    technician: 'Thợ',
+    manager: 'Quản lý',
   },
   source: {
     walk_in: 'Khách vãng lai',

@@ -108,7 +108,7 @@ export default {
       added: '{{actor}} đã cộng {{turns}} cho {{name}}.',
       subtracted: '{{actor}} đã trừ {{turns}} của {{name}}.',
       late_arrival:
-        '{{name}} vào sau nên bắt đầu ngang với mọi người, ở mức {{turns}}.',
+        '{{name}} vào ca trễ hơn nên bắt đầu ngang với mọi người, ở mức {{turns}}.',
     },
     rotation: {
       moved:
@@ -123,7 +123,7 @@ export default {
       proposed: 'Thứ tự tua đề xuất {{name}}.',
       counts: 'Lượt này tính {{turns}}.',
       notCounted: 'Lượt này không tính tua.',
-      reopened: 'Tua này đang làm lại và chưa tính cho đến khi xong.',
+      reopened: 'Tua này đang được làm tiếp và chưa tính cho đến khi xong.',
       alreadyFinished: 'Tua này đã xong từ trước.',
       recounted: 'Giờ tính {{turns}} thay vì {{previousTurns}}.',
       reason: 'Lý do: {{reason}}',
@@ -138,8 +138,9 @@ export default {
         on: 'Từ giờ khách hẹn được tính tua.',
         off: 'Từ giờ khách hẹn không tính tua.',
       },
-      start_at_zero: 'Từ giờ thợ vào sau bắt đầu từ số 0.',
-      start_at_minimum: 'Từ giờ thợ vào sau bắt đầu ngang với mọi người.',
+      start_at_zero: 'Từ giờ thợ vào ca trễ hơn bắt đầu từ số 0.',
+      start_at_minimum:
+        'Từ giờ thợ vào ca trễ hơn bắt đầu ngang với mọi người.',
       breakAfter: 'Từ giờ nghỉ tự động bắt đầu sau {{duration}} làm việc.',
       breakLength: 'Từ giờ mỗi lần nghỉ dài {{duration}}.',
       breakLimit_one: 'Tối đa {{count}} người nghỉ tự động cùng lúc.',
@@ -150,7 +151,7 @@ export default {
   staff: {
     openTurn: 'Mở tua',
     startBreak: 'Cho nghỉ',
-    endBreak: 'Hết giờ nghỉ',
+    endBreak: 'Kết thúc nghỉ',
     clockIn: 'Vào ca',
     clockOut: 'Ra ca',
     closeShift: 'Đóng ca',
@@ -175,11 +176,10 @@ export default {
       'Dành cho thợ không có điện thoại. Vị trí của bạn xác nhận bạn đang ở tiệm.',
     withoutLocation:
       'Dành cho thợ không có điện thoại. Bạn đã vào ca nên không cần vị trí.',
-    noPhone: 'Không có điện thoại',
     emptyTitle: 'Không còn ai chưa vào ca',
     emptyMessage:
-      'Còn thiếu ai? Hãy thêm vào danh sách thợ, không cần điện thoại hay email.',
-    openStaff: 'Mở danh sách thợ',
+      'Còn thiếu ai? Hãy thêm vào danh sách nhân viên, không cần điện thoại hay email.',
+    openStaff: 'Mở mục Nhân viên',
   },
   correct: {
     title: 'Sửa tua này',
@@ -242,15 +242,15 @@ export default {
       'Khách vãng lai luôn được tính. Thay đổi chỉ áp dụng cho các tua giao từ bây giờ.',
     requestCountsAsTurn: {
       title: 'Tính tua khách yêu cầu',
-      on: 'Khách yêu cầu thợ nào thì thợ đó mất một lượt.',
-      off: 'Khách yêu cầu là khách thêm, thợ không mất lượt.',
+      on: 'Khách yêu cầu thợ nào thì thợ đó được tính một tua.',
+      off: 'Khách yêu cầu là khách thêm, không tính tua.',
     },
     appointmentCountsAsTurn: {
       title: 'Tính tua khách hẹn',
-      on: 'Khách hẹn tính một lượt như khách vãng lai.',
-      off: 'Khách hẹn là khách thêm, thợ không mất lượt.',
+      on: 'Khách hẹn tính một tua như khách vãng lai.',
+      off: 'Khách hẹn là khách thêm, không tính tua.',
     },
-    late: 'Thợ vào ca sau',
+    late: 'Thợ vào ca trễ hơn',
     start_at_zero: {
       title: 'Bắt đầu từ số 0',
       detail: 'Nhận các khách tiếp theo cho đến khi bằng mọi người.',
@@ -271,7 +271,7 @@ export default {
     weights: 'Mỗi dịch vụ tính mấy tua',
     editWeights: 'Đổi trong Dịch vụ',
     skills: 'Thợ nào làm dịch vụ nào',
-    editSkills: 'Đổi trong danh sách thợ',
+    editSkills: 'Đổi trong Nhân viên',
     skillsHint: 'Thợ bị bỏ qua vì không làm dịch vụ đó vẫn giữ vị trí.',
   },
 } satisfies typeof en;

@@ -14,7 +14,6 @@ export default {
     staffCount_other: '{{count}} người',
     inviteCount_one: '{{count}} lời mời',
     inviteCount_other: '{{count}} lời mời',
-    turnRules: 'Quy tắc tua',
     requestsCount: 'Khách yêu cầu có tính tua',
     requestsAreFree: 'Khách yêu cầu không tính tua',
     timesheetsDetail: 'Giờ làm, chỉnh sửa và xuất tệp',
@@ -32,7 +31,7 @@ export default {
     },
     services: {
       title: 'Thêm dịch vụ',
-      detail: 'Một chạm để thêm các dịch vụ quen thuộc',
+      detail: 'Bấm một lần để thêm các dịch vụ quen thuộc',
     },
     staff: {
       title: 'Thêm thợ',
@@ -66,7 +65,6 @@ export default {
     east: 'đông',
     west: 'tây',
     radius: 'Bán kính',
-    meters: '{{meters}} m',
     poorFix:
       'Vị trí này có thể lệch {{accuracyM}} m, khiến thợ không vào ca được. Hãy thử lại gần cửa sổ hoặc dán tọa độ.',
     unknownAccuracy:
@@ -132,7 +130,7 @@ export default {
     duration: 'Thời gian',
     weight: 'Tính bao nhiêu tua',
     weightHint: {
-      none: 'Không tính tua. Thợ vẫn giữ chỗ trong thứ tự tua.',
+      none: 'Không tính tua. Thợ vẫn giữ vị trí trong thứ tự tua.',
       half: 'Nửa tua, cho việc nhanh. Hai lần bằng một tua.',
       one: 'Một tua, như phần lớn dịch vụ.',
       oneAndHalf: 'Một tua rưỡi, cho việc lớn hơn.',
@@ -185,12 +183,7 @@ export default {
       expired: 'Mã hết hạn',
       inactive: 'Tạm ngưng',
     },
-    you: 'Bạn',
-    roles: {
-      manager: 'Quản lý',
-      technician: 'Thợ',
-    },
-    noPhone: 'Không dùng điện thoại',
+    noPhone: 'Không có điện thoại',
     empty: {
       title: 'Hiện chỉ có mình bạn',
       message: 'Hãy thêm thợ để họ vào ca và nhận tua.',
@@ -221,7 +214,7 @@ export default {
     all: 'Làm mọi dịch vụ',
     some: 'Làm {{skillCount}}/{{serviceCount}} dịch vụ',
     explanation:
-      'Chọn các dịch vụ {{name}} làm. Với dịch vụ khác, tua được đề xuất cho thợ kế tiếp và {{name}} vẫn giữ chỗ.',
+      'Chọn các dịch vụ {{name}} làm. Với dịch vụ khác, tua được đề xuất cho thợ kế tiếp và {{name}} vẫn giữ vị trí.',
   },
   invite: {
     section: 'Lời mời',
@@ -247,9 +240,9 @@ export default {
     issueDetail: 'Khi quên mật khẩu',
     title: 'Mã đăng nhập của {{name}}',
     instructions:
-      '{{name}} chạm “Quên mật khẩu?”, rồi nhập {{email}}, mã này và mật khẩu mới. Mã dùng một lần, đến {{time}}.',
+      '{{name}} bấm “Quên mật khẩu?”, rồi nhập {{email}}, mã này và mật khẩu mới. Mã dùng một lần, đến {{time}}.',
     shareText:
-      'Mã đăng nhập Turnbloom của bạn là {{code}}. Chạm “Quên mật khẩu?” và dùng mã trước {{time}}.',
+      'Mã đăng nhập Turnbloom của bạn là {{code}}. Bấm “Quên mật khẩu?” và dùng mã trước {{time}}.',
   },
   actions: {
     promote: {

@@ -3,7 +3,7 @@ import type en from '../en/notifications';
 export default {
   channels: {
     alerts: 'Tua và giờ nghỉ',
-    connection: 'Vị trí của bạn trong ca',
+    connection: 'Thứ tự tua của bạn trong ca',
   },
   turnAssigned: 'Tới tua bạn rồi',
   turnCancelled: 'Tua của bạn đã bị hủy',
@@ -18,7 +18,7 @@ export default {
     body: 'Bạn đã trở lại thứ tự tua.',
   },
   connection: {
-    working: 'Đang làm khách',
+    working: 'Đang có khách',
     onBreak: 'Nghỉ tới {{time}}',
     clockedIn: 'Đang trong ca tại {{shopName}}',
     reconnecting: 'Máy này chưa nhận được báo tua cho tới khi có mạng lại.',

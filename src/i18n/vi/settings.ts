@@ -1,10 +1,6 @@
 import type en from '../en/settings';
 
 export default {
-  role: {
-    technician: 'Thợ',
-    manager: 'Quản lý',
-  },
   alerts: 'Báo tua',
   notifications: {
     title: 'Thông báo',

@@ -25,7 +25,7 @@ export default {
   staff: {
     title: 'Thợ',
     eyebrow: 'Bảng công',
-    inactive: 'Đã nghỉ làm',
+    inactive: 'Không còn hoạt động',
     noHours: 'Không có giờ làm',
   },
   empty: {

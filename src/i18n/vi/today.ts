@@ -29,7 +29,6 @@ export default {
     earlierDay: 'Nếu bạn có đi làm, quản lý có thể thêm ca.',
     openShift: 'Ca đang mở của bạn được tính vào ngày bắt đầu, {{day}}.',
     showDay: 'Xem {{day}}',
-    openClock: 'Đến Chấm công',
   },
   correction: {
     correctedBy: '{{name}} đã sửa ca',

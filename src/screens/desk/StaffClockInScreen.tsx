@@ -53,7 +53,7 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
         key={id}
         leading={!isNarrow && <Avatar name={displayName} />}
         title={displayName}
-        detail={hasAccount ? undefined : t('desk.clockIn.noPhone')}
+        detail={hasAccount ? undefined : t('manage.staff.noPhone')}
         trailing={
           entry ? (
             <RotationChip entry={entry} />

@@ -25,7 +25,7 @@ const TechnicianSection = ({selection, service, onSelect}: Props) => {
   return (
     <Section
       title={t('assign.technician')}
-      detail={t('board.rotation.available', {number: availableCount})}>
+      detail={t('board.rotation.available', {count: availableCount})}>
       {availableCount === 0 && (
         <Notice
           tone="warning"

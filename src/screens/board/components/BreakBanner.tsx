@@ -42,7 +42,7 @@ const BreakBanner = ({entry, endAt}: Props) => {
       </BannerContent>
       <ActionButton
         variant="onGradient"
-        label={t('board.banner.endBreak')}
+        label={t('clock.endBreak')}
         isDisabled={!isSettled}
         onPress={() => runAction(endBreak())}
       />

@@ -32,8 +32,8 @@ const RotationSection = ({rotation, onSelect, onScrollTo}: Props) => {
   const canReorder = isManager && availableCount > 1;
 
   const statusCounts = STATUSES.map(status => {
-    const number = rotation.filter(entry => entry.status === status).length;
-    return number > 0 && t(`board.rotation.${status}`, {number});
+    const count = rotation.filter(entry => entry.status === status).length;
+    return count > 0 && t(`board.rotation.${status}`, {count});
   });
 
   function scrollToOwnRow() {

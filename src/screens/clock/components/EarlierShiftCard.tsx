@@ -23,7 +23,7 @@ const EarlierShiftCard = ({clockInDate, shiftId}: Props) => {
     <ProblemCard
       icon={ClockAlert}
       tone="warning"
-      title={t('clock.earlierShift.title', {
+      title={t('board.sinceDay', {
         day: formatDate(clockInDate, 'weekday'),
       })}
       message={t(

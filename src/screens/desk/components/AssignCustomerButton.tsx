@@ -46,7 +46,7 @@ const AssignCustomerButton = ({customer, onAssigned}: Props) => {
       />
       <TechnicianPickerSheet
         isVisible={isPickerVisible}
-        title={t('board.nextUp.assign')}
+        title={t('assign.title')}
         candidates={rotation.filter(isAvailable)}
         serviceId={customer.serviceId}
         getConfirmLabel={name => t('assign.submit', {name})}

@@ -69,7 +69,7 @@ const ManageMenu = ({shop, board, staff = []}: Props) => {
       <ListCard>
         <ListRow
           leading={<IconTile icon={Scale} />}
-          title={t('manage.menu.turnRules')}
+          title={t('desk.rules.title')}
           detail={t(
             shop.requestCountsAsTurn
               ? 'manage.menu.requestsCount'

@@ -16,7 +16,7 @@ interface Props {
 
 const RadiusSlider = ({radiusM, onChange}: Props) => {
   const {t} = useTranslation();
-  const valueText = t('manage.zone.meters', {meters: radiusM});
+  const valueText = t('common.meters', {meters: radiusM});
 
   function stepRadius(changeM: number) {
     onChange(Math.min(maximum, Math.max(minimum, radiusM + changeM)));

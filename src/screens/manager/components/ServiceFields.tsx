@@ -68,7 +68,7 @@ const ServiceFields = ({control, otherServices}: Props) => {
         {sameColorNames.length > 0 && (
           <AppText variant="secondary">
             {t('manage.services.colorShared', {
-              names: formatNames(sameColorNames),
+              names: formatNames(sameColorNames, 'services'),
             })}
           </AppText>
         )}

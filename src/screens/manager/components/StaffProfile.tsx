@@ -43,7 +43,7 @@ const StaffProfile = ({member}: Props) => {
           </AppText>
           <View style={styles.chips}>
             <StatusChip
-              label={t(`manage.staff.roles.${member.role}`)}
+              label={t(`common.role.${member.role}`)}
               tone="neutral"
             />
             <StaffStatusChip member={member} />

@@ -25,13 +25,13 @@ const StaffRow = ({member, onPress}: Props) => {
       {!isNarrow && <Avatar name={member.displayName} isHighlighted={isSelf} />}
       <View style={styles.text}>
         <AppText variant="row" numberOfLines={2}>
-          {joinDetails(member.displayName, isSelf && t('manage.staff.you'))}
+          {joinDetails(member.displayName, isSelf && t('board.you'))}
         </AppText>
         <AppText
           variant="secondary"
           numberOfLines={member.email ? 1 : undefined}>
           {joinDetails(
-            member.role === 'manager' && t('manage.staff.roles.manager'),
+            member.role === 'manager' && t('common.role.manager'),
             member.email ?? t('manage.staff.noPhone'),
           )}
         </AppText>

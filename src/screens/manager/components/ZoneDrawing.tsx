@@ -63,7 +63,7 @@ const ZoneDrawing = ({radiusM}: Props) => {
       <View style={styles.legend}>
         <View style={[styles.scaleBar, {width: cellSize}]} />
         <AppText variant="caption">
-          {t('manage.zone.meters', {meters: GRID_CELL_M})}
+          {t('common.meters', {meters: GRID_CELL_M})}
         </AppText>
       </View>
     </View>

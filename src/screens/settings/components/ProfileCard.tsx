@@ -49,10 +49,7 @@ const ProfileCard = () => {
             {shop.name}
           </AppText>
           <AppText variant="secondary" color={colors.onGradient}>
-            {joinDetails(
-              t(`settings.role.${membership.role}`),
-              shop.addressText,
-            )}
+            {joinDetails(t(`common.role.${membership.role}`), shop.addressText)}
           </AppText>
         </View>
       </View>

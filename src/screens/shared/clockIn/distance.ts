@@ -12,10 +12,10 @@ export function formatRefusedDistance(
   const roundedM = Math.round(distanceM / ROUNDING_STEP_M) * ROUNDING_STEP_M;
   if (roundedM < METERS_PER_KILOMETER) {
     const meters = roundedM > radiusM ? roundedM : Math.ceil(distanceM);
-    return t('clock.meters', {meters});
+    return t('common.meters', {meters});
   }
   const kilometers = new Intl.NumberFormat(t('common.locale'), {
     maximumFractionDigits: 1,
   }).format(distanceM / METERS_PER_KILOMETER);
-  return t('clock.kilometers', {kilometers});
+  return t('common.kilometers', {kilometers});
 }

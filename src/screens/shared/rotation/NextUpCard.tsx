@@ -39,7 +39,7 @@ const NextUpCard = ({rotation}: Props) => {
         <ActionButton
           variant="onGradient"
           icon={Plus}
-          label={t('board.nextUp.assign')}
+          label={t('assign.title')}
           onPress={() => navigation.navigate('Assign')}
         />
       )}

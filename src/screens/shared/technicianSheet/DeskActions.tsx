@@ -55,7 +55,7 @@ const DeskActions = ({membershipId, entry, onClockOut, onLeave}: Props) => {
     };
   }
 
-  const assign = createLink(t('board.nextUp.assign'), () =>
+  const assign = createLink(t('assign.title'), () =>
     navigation.navigate('Assign', {membershipId}),
   );
   const adjust = createLink(t('desk.adjust.title'), () =>

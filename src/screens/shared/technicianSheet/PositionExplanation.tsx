@@ -75,7 +75,9 @@ const PositionExplanation = ({entry, rotation}: Props) => {
       <AppText variant="caption">{t('board.why.rule')}</AppText>
       {excludedNames.length > 0 && (
         <AppText variant="caption">
-          {t('board.why.skips', {services: formatNames(excludedNames)})}
+          {t('board.why.skips', {
+            services: formatNames(excludedNames, 'services'),
+          })}
         </AppText>
       )}
     </Section>

@@ -45,7 +45,7 @@ const EmptyDay = ({selectedDay}: Props) => {
     <EmptyMessage {...commonProps} message={t('today.empty.currentDay')}>
       <ActionButton
         variant="secondary"
-        label={t('today.empty.openClock')}
+        label={t('board.goToClock')}
         onPress={() => navigation.navigate('Tabs', {screen: 'Clock'})}
       />
     </EmptyMessage>
