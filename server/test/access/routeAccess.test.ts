@@ -1,7 +1,8 @@
 import {describe, expect} from 'vitest';
 import {routes} from '../../src/routes/index.js';
-import {expectError} from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {
+  addWaitingCustomer,
   assignTurn,
   clockInTechnician,
   createClient,
@@ -23,10 +24,7 @@ async function populateShop(shop) {
   const serviceId = shop.service.id;
   const availableTechnician = await clockInTechnician(shop, 'Mai');
   const turn = await assignTurn(shop, await clockInTechnician(shop, 'Linh'));
-  const {body: entry} = await shop.manager.client
-    .post('/waitlist')
-    .send({serviceId})
-    .expect(201);
+  const entry = await addWaitingCustomer(shop);
   return {
     membershipId: availableTechnician.id,
     serviceId,

@@ -2,8 +2,6 @@ import {afterEach, beforeEach, describe, expect, vi} from 'vitest';
 import {
   addStaff,
   createEmail,
-  expectError,
-  getConcurrentStatuses,
   issueSignInCode,
   NEW_PASSWORD,
   registerTechnician,
@@ -16,7 +14,9 @@ import {
   signIn,
   WRONG_CODE,
 } from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {createMember, createUser} from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 
 // The limiter reads the system time, not the context's clock.

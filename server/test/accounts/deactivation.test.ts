@@ -2,11 +2,7 @@ import {describe, expect} from 'vitest';
 import {
   addStaff,
   deactivateStaff,
-  expectError,
   getAccount,
-  listDeviceTokens,
-  listHistoryActions,
-  registerDevice,
   registerTechnician,
   removeStaff,
   requestJoin,
@@ -15,14 +11,18 @@ import {
   requestStaffUpdate,
   signIn,
 } from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {
+  addWaitingCustomer,
   clockInTechnician,
   completeTurn,
   createMember,
   createShop,
   getBoard,
+  getHistoryActions,
   startTurn,
 } from '../support/builders.js';
+import {listDeviceTokens, registerDevice} from '../support/devices.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
 
@@ -48,7 +48,7 @@ describe.for([
 
     await endMembership(shop, mai);
 
-    expect((await listHistoryActions(shop)).slice(0, 2)).toEqual([
+    expect((await getHistoryActions(shop)).slice(0, 2)).toEqual([
       'shift.closed',
       'break.ended',
     ]);
@@ -96,10 +96,7 @@ describe.for([
     shop,
   }) => {
     const mai = await createMember(shop, 'Mai');
-    await shop.manager.client
-      .post('/waitlist')
-      .send({serviceId: shop.service.id, requestedMembershipId: mai.id})
-      .expect(201);
+    await addWaitingCustomer(shop, {requestedMembershipId: mai.id});
 
     await endMembership(shop, mai);
 

@@ -1,7 +1,6 @@
 import {expect} from 'vitest';
 import {loadShop} from '../../src/db/shops.js';
 import {
-  expectError,
   joinShop,
   registerShop,
   registerTechnician,
@@ -11,15 +10,16 @@ import {
   requestSignIn,
   signIn,
 } from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {
   completeTurn,
   createMember,
   createShop,
-  FIX_AT_SHOP,
   getBoard,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
+import {clockIn} from '../support/shifts.js';
 
 function loadMembership(context, {id}) {
   return context.db
@@ -58,7 +58,7 @@ test('a deleted account has no session and cannot sign in', async ({
 
 test('the shop keeps her turns under her display name', async ({shop}) => {
   const mai = await registerTechnician(shop);
-  await mai.client.post('/shifts/clock-in').send(FIX_AT_SHOP).expect(200);
+  await clockIn(mai);
   const turn = await completeTurn(shop, mai);
 
   await requestAccountDeletion(mai).expect(204);

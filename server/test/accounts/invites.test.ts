@@ -4,22 +4,21 @@ import {
   addStaff,
   createEmail,
   deactivateStaff,
-  expectError,
-  expectFieldIssues,
   findStaff,
   getAccount,
-  getConcurrentStatuses,
   removeStaff,
   requestJoin,
   requestStaffUpdate,
   WRONG_CODE,
 } from '../support/accounts.js';
+import {expectError, expectFieldIssues} from '../support/assertions.js';
 import {
   createMember,
   createShop,
   createUser,
   FIX_AT_SHOP,
 } from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 
 const INVITE_VALIDITY_MIN = 7 * 24 * 60;

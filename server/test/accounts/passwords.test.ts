@@ -1,8 +1,6 @@
 import {describe, expect} from 'vitest';
 import {
   addStaff,
-  expectError,
-  getConcurrentStatuses,
   issueSignInCode,
   NEW_PASSWORD,
   PASSWORD,
@@ -15,7 +13,9 @@ import {
   requestStaffUpdate,
   signIn,
 } from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {createClient, createMember, createUser} from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 
 function requestPasswordChange({client}, currentPassword = PASSWORD) {

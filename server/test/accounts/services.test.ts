@@ -1,10 +1,7 @@
 import {expect} from 'vitest';
-import {
-  expectError,
-  expectFieldIssues,
-  getConcurrentStatuses,
-} from '../support/accounts.js';
+import {expectError, expectFieldIssues} from '../support/assertions.js';
 import {createMember} from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
 

@@ -1,29 +1,22 @@
 import {describe, expect} from 'vitest';
 import {isTimeZoneName} from '../../src/domain/timeZones.js';
-import {
-  expectError,
-  expectFieldIssues,
-  getAccount,
-  getConcurrentStatuses,
-  listHistoryActions,
-  SHOP_REQUEST,
-} from '../support/accounts.js';
+import {getAccount, SHOP_REQUEST} from '../support/accounts.js';
+import {expectError, expectFieldIssues} from '../support/assertions.js';
 import {
   createMember,
   createShop,
   createUser,
   getBoard,
+  getHistoryActions,
   getHistoryEntries,
+  requestShopUpdate,
 } from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
 
 function requestShopCreation({client}, values = {}) {
   return client.post('/shops').send({...SHOP_REQUEST, ...values});
-}
-
-function requestShopUpdate(shop, patch) {
-  return shop.manager.client.patch('/shop').send(patch);
 }
 
 test('a new shop has the default rules and its creator as manager', async ({
@@ -125,7 +118,7 @@ test.for([
 ])('the rule change %j appears in the history', async (patch, {shop}) => {
   await requestShopUpdate(shop, patch).expect(200);
 
-  expect(await listHistoryActions(shop)).toEqual(['rules.updated']);
+  expect(await getHistoryActions(shop)).toEqual(['rules.updated']);
 });
 
 test('the history names only the rules that changed', async ({shop}) => {
@@ -144,7 +137,7 @@ test('a new name with unchanged rules does not appear in the history', async ({
 }) => {
   await requestShopUpdate(shop, {name: 'Sen', breakAfterMin: 300}).expect(200);
 
-  expect(await listHistoryActions(shop)).toEqual([]);
+  expect(await getHistoryActions(shop)).toEqual([]);
 });
 
 test("an update is announced on a technician's socket", async ({

@@ -1,24 +1,22 @@
 import {expect} from 'vitest';
 import {
   createEmail,
-  expectError,
-  expectFieldIssues,
   getAccount,
-  getConcurrentStatuses,
-  listDeviceTokens,
   PASSWORD,
-  registerDevice,
   registerTechnician,
   registerUser,
   requestRegistration,
   requestSignIn,
   signIn,
 } from '../support/accounts.js';
+import {expectError, expectFieldIssues} from '../support/assertions.js';
 import {
   clockInTechnician,
   createUser,
   getRotationNames,
 } from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
+import {listDeviceTokens, registerDevice} from '../support/devices.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
 

@@ -2,23 +2,22 @@ import {describe, expect} from 'vitest';
 import {
   addStaff,
   createEmail,
-  expectError,
-  expectFieldIssues,
   getAccount,
-  getConcurrentStatuses,
-  listHistoryActions,
   registerShop,
   removeStaff,
   requestStaffUpdate,
   signIn,
 } from '../support/accounts.js';
+import {expectError, expectFieldIssues} from '../support/assertions.js';
 import {
   clockInTechnician,
   clockInTechnicians,
   createMember,
   getBoard,
+  getHistoryActions,
   getRotationNames,
 } from '../support/builders.js';
+import {getConcurrentStatuses} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';
 
@@ -140,7 +139,7 @@ describe('skills', () => {
       excludedServiceIds: [shop.service.id],
     }).expect(200);
 
-    expect(await listHistoryActions(shop)).toEqual(['skills.updated']);
+    expect(await getHistoryActions(shop)).toEqual(['skills.updated']);
   });
 });
 

@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   assignTurn,
   clockInTechnician,
@@ -13,7 +14,6 @@ import {
   requestAssignment,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
 
 test('an assignment makes the technician busy', async ({shop}) => {
   const mai = await clockInTechnician(shop, 'Mai');

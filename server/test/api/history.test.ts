@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   addWaitingCustomer,
   assignTurn,
@@ -7,6 +8,7 @@ import {
   completeTurn,
   createService,
   createShop,
+  getHistoryActions,
   getHistoryEntries,
   requestAdjustment,
   requestMove,
@@ -14,11 +16,6 @@ import {
   updateShop,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
-
-async function getActions(shop) {
-  return (await getHistoryEntries(shop)).map(({change}) => change.action);
-}
 
 test("the history lists today's changes, newest first", async ({
   shop,
@@ -29,7 +26,7 @@ test("the history lists today's changes, newest first", async ({
 
   await completeTurn(shop, await clockInTechnician(shop, 'Mai'));
 
-  expect(await getActions(shop)).toEqual([
+  expect(await getHistoryActions(shop)).toEqual([
     'turn.finished',
     'turn.started',
     'turn.assigned',
@@ -112,7 +109,7 @@ test('private changes and other shops are omitted', async ({shop, server}) => {
     .expect(201);
   await clockInTechnician(await createShop(server), 'Zoe');
 
-  expect(await getActions(shop)).toEqual([]);
+  expect(await getHistoryActions(shop)).toEqual([]);
 });
 
 test.for([

@@ -1,4 +1,5 @@
 import {describe, expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   assignTurn,
   clockInTechnician,
@@ -11,7 +12,6 @@ import {
   requestTurnOperation,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
 
 /** Results in the order Hana, Mai, Linh. */
 async function moveHanaToFront(shop) {

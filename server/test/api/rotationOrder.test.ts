@@ -5,7 +5,6 @@ import {
   clockInTechnicians,
   completeTurn,
   createService,
-  FIX_AT_SHOP,
   getBoard,
   getRotationEntry,
   getRotationNames,
@@ -14,6 +13,7 @@ import {
   startTurn,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
+import {clockIn, clockOut} from '../support/shifts.js';
 
 test('the morning order is the arrival order', async ({shop}) => {
   const [, , hana] = await clockInTechnicians(shop, ['Mai', 'Linh', 'Hana']);
@@ -90,7 +90,7 @@ test('the groups are available, busy and on break, and off is omitted', async ({
   await mai.client.post('/breaks/start').expect(200);
   await assignTurn(shop, hana);
   await assignTurn(shop, linh);
-  await kim.client.post('/shifts/clock-out').expect(200);
+  await clockOut(kim);
 
   expect((await getBoard(shop)).rotation).toMatchObject([
     {position: 1, displayName: 'Rosa', status: 'available'},
@@ -115,8 +115,8 @@ test('clocking out and in again keeps the count', async ({shop}) => {
   const mai = await clockInTechnician(shop, 'Mai');
   await completeTurn(shop, mai);
 
-  await mai.client.post('/shifts/clock-out').expect(200);
-  await mai.client.post('/shifts/clock-in').send(FIX_AT_SHOP).expect(200);
+  await clockOut(mai);
+  await clockIn(mai);
 
   expect(await getRotationEntry(shop, mai)).toMatchObject({turnsToday: 1});
 });
@@ -125,7 +125,7 @@ test('a technician who has left stays on the turn sheet', async ({shop}) => {
   const mai = await clockInTechnician(shop, 'Mai');
   const {id} = await completeTurn(shop, mai);
 
-  await mai.client.post('/shifts/clock-out').expect(200);
+  await clockOut(mai);
 
   expect((await getBoard(shop)).offDuty).toMatchObject([
     {displayName: 'Grace'},

@@ -1,5 +1,5 @@
 import {expect} from 'vitest';
-import {expectError} from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {createMember} from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 import {

@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   assignTurn,
   clockInTechnician,
@@ -7,20 +8,14 @@ import {
   createMember,
   createService,
   createShop,
-  FIX_AT_SHOP,
   getBoard,
   getRotationEntry,
+  requestReassignment,
   requestTurnOperation,
   startTurn,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
-
-function requestReassignment(shop, turn, technician) {
-  return requestTurnOperation(shop, turn, 'reassign', {
-    membershipId: technician.id,
-  });
-}
+import {clockIn, clockOut} from '../support/shifts.js';
 
 function requestServiceChange(shop, turn, service) {
   return requestTurnOperation(shop, turn, 'change-service', {
@@ -90,13 +85,11 @@ test('a finished turn moves to the shift during which it ended', async ({
 }) => {
   const mai = await clockInTechnician(shop, 'Mai');
   const linh = await createMember(shop, 'Linh');
-  const clockInLinh = () =>
-    linh.client.post('/shifts/clock-in').send(FIX_AT_SHOP).expect(200);
-  const {body: firstShift} = await clockInLinh();
+  const firstShift = await clockIn(linh);
   const turn = await completeTurn(shop, mai);
   clock.advanceMinutes(10);
-  await linh.client.post('/shifts/clock-out').expect(200);
-  await clockInLinh();
+  await clockOut(linh);
+  await clockIn(linh);
 
   const {body} = await requestReassignment(shop, turn, linh);
 
@@ -108,7 +101,7 @@ test('a finished turn cannot move to a technician with no shift today', async ({
   clock,
 }) => {
   const linh = await clockInTechnician(shop, 'Linh');
-  await linh.client.post('/shifts/clock-out').expect(200);
+  await clockOut(linh);
   clock.advanceMinutes(24 * 60);
   const turn = await completeTurn(shop, await clockInTechnician(shop, 'Mai'));
 
@@ -124,11 +117,11 @@ test('off duty, only an active member with a shift today is reassignable', async
   clock,
 }) => {
   const linh = await clockInTechnician(shop, 'Linh');
-  await linh.client.post('/shifts/clock-out').expect(200);
+  await clockOut(linh);
   clock.advanceMinutes(24 * 60);
   const [mai, kim] = await clockInTechnicians(shop, ['Mai', 'Kim']);
   await completeTurn(shop, kim);
-  await mai.client.post('/shifts/clock-out').expect(200);
+  await clockOut(mai);
   await shop.manager.client
     .patch(`/staff/${kim.id}`)
     .send({status: 'inactive'})
@@ -246,8 +239,8 @@ test('a finish cannot be undone during a manual break', async ({shop}) => {
 test('a finish cannot be undone in a later shift', async ({shop}) => {
   const mai = await clockInTechnician(shop, 'Mai');
   const turn = await completeTurn(shop, mai);
-  await mai.client.post('/shifts/clock-out').expect(200);
-  await mai.client.post('/shifts/clock-in').send(FIX_AT_SHOP).expect(200);
+  await clockOut(mai);
+  await clockIn(mai);
 
   await expectRefusal(
     shop,

@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   assignTurn,
   clockInTechnician,
@@ -6,7 +7,6 @@ import {
   completeTurn,
   createService,
   createShop,
-  FIX_AT_SHOP,
   getBoard,
   getRotationEntry,
   requestAdjustment,
@@ -15,7 +15,7 @@ import {
   updateShop,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
+import {clockIn, clockOut} from '../support/shifts.js';
 
 test('turnCredit, not the number of turns, orders the rotation', async ({
   shop,
@@ -116,10 +116,10 @@ test('start_at_minimum applies only to the first clock-in of the day', async ({
     lateArrivalPolicy: 'start_at_minimum',
   });
   const [mai, linh] = await clockInTechnicians(shop, ['Mai', 'Linh']);
-  await linh.client.post('/shifts/clock-out').expect(200);
+  await clockOut(linh);
   await completeTurn(shop, mai);
 
-  await linh.client.post('/shifts/clock-in').send(FIX_AT_SHOP).expect(200);
+  await clockIn(linh);
 
   expect(await getRotationEntry(shop, linh)).toMatchObject({turnCredit: 0});
 });

@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {expectRefusal} from '../support/assertions.js';
 import {
   assignTurn,
   clockInTechnician,
@@ -14,7 +15,6 @@ import {
   startTurn,
 } from '../support/builders.js';
 import {test} from '../support/fixtures.js';
-import {expectRefusal} from '../support/refusals.js';
 
 async function createTurnWithStatus(shop, technician, status) {
   const operationsByStatus = {

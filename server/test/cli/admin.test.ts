@@ -2,11 +2,8 @@ import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
 import {expect} from 'vitest';
 import {runAdminCommand} from '../../src/cli/adminCommands.js';
-import {
-  expectError,
-  getAccount,
-  requestPasswordReset,
-} from '../support/accounts.js';
+import {getAccount, requestPasswordReset} from '../support/accounts.js';
+import {expectError} from '../support/assertions.js';
 import {createMember, createShop} from '../support/builders.js';
 import {test} from '../support/fixtures.js';
 import {openLiveClient} from '../support/liveClient.js';

@@ -8,13 +8,10 @@ import {
   createMember,
   requestAssignment,
 } from '../support/builders.js';
+import {waitUntil} from '../support/concurrency.js';
 import {startDatabaseProxy} from '../support/databaseProxy.js';
 import {test} from '../support/fixtures.js';
-import {
-  getUpgradeRefusal,
-  openLiveClient,
-  waitUntil,
-} from '../support/liveClient.js';
+import {getUpgradeRefusal, openLiveClient} from '../support/liveClient.js';
 import {lockRow, waitForLockWait} from '../support/locks.js';
 import {
   connectShop,

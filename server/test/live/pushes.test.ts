@@ -7,6 +7,8 @@ import {
   completeTurn,
   createShop,
   requestAssignment,
+  requestMove,
+  requestReassignment,
   startTurn,
 } from '../support/builders.js';
 import {getPushes, registerDevice} from '../support/devices.js';
@@ -26,19 +28,9 @@ const test = baseTest
     return () => getPushes(context, deviceToken);
   });
 
-async function moveToFront(shop, {id}) {
-  await shop.manager.client
-    .post('/rotation/move')
-    .send({membershipId: id, targetPosition: 1})
-    .expect(204);
+async function moveToFront(shop, technician) {
+  await requestMove(shop, technician, 1).expect(204);
   await shop.server.context.backgroundTasks.waitUntilIdle();
-}
-
-function reassignTurn(shop, turn, {id}) {
-  return shop.manager.client
-    .post(`/turns/${turn.id}/reassign`)
-    .send({membershipId: id})
-    .expect(200);
 }
 
 function getTypes(pushes) {
@@ -95,7 +87,7 @@ describe('turns', () => {
     await context.backgroundTasks.waitUntilIdle();
     const linhToken = await registerDevice(linh);
 
-    await reassignTurn(shop, turn, linh);
+    await requestReassignment(shop, turn, linh).expect(200);
 
     expect(getTypes(await getPushes(context, linhToken))).toEqual([
       'turn.assigned',
@@ -111,7 +103,7 @@ describe('turns', () => {
   }) => {
     const turn = await completeTurn(shop, linh);
 
-    await reassignTurn(shop, turn, mai);
+    await requestReassignment(shop, turn, mai).expect(200);
 
     expect(getTypes(await getMaiPushes())).not.toContain('turn.assigned');
   });

@@ -1,12 +1,9 @@
 import {describe, expect} from 'vitest';
 import {sendNotification} from '../../src/db/notifications.js';
 import {createMember, createShop, createUser} from '../support/builders.js';
+import {waitUntil} from '../support/concurrency.js';
 import {test} from '../support/fixtures.js';
-import {
-  getUpgradeRefusal,
-  openLiveClient,
-  waitUntil,
-} from '../support/liveClient.js';
+import {getUpgradeRefusal, openLiveClient} from '../support/liveClient.js';
 import {lockRow, waitForLockWait} from '../support/locks.js';
 
 describe('an upgrade', () => {

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {expect} from 'vitest';
 import {createClient, SHOP_CENTER} from './builders.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -18,17 +17,6 @@ export const SHOP_REQUEST = {
 
 export function createEmail() {
   return `${randomUUID()}@example.com`;
-}
-
-export async function expectError(request, status, code) {
-  const response = await request;
-  expect([response.status, response.body.code]).toEqual([status, code]);
-  return response.body;
-}
-
-export async function expectFieldIssues(request, fields) {
-  const error = await expectError(request, 400, 'VALIDATION_FAILED');
-  expect(error.fields).toEqual(fields);
 }
 
 export function requestRegistration(server, email, password = PASSWORD) {
@@ -115,30 +103,4 @@ export async function getAccount({client}) {
 export async function findStaff(shop, {id}) {
   const {body} = await shop.manager.client.get('/staff').expect(200);
   return body.find(membership => membership.id === id);
-}
-
-export async function listHistoryActions(shop) {
-  const {body} = await shop.manager.client.get('/history').expect(200);
-  return body.entries.map(entry => entry.change.action);
-}
-
-export function registerDevice({client}, token) {
-  return client.post('/devices').send({token, platform: 'ios'}).expect(204);
-}
-
-export async function listDeviceTokens(server, {id}) {
-  const rows = await server.context.db
-    .selectFrom('deviceTokens')
-    .select('token')
-    .where('membershipId', '=', id)
-    .execute();
-  return rows.map(row => row.token);
-}
-
-/** Sends `requestCount` requests concurrently and returns their sorted statuses. */
-export async function getConcurrentStatuses(requestCount, sendRequest) {
-  const responses = await Promise.all(
-    Array.from({length: requestCount}, (_, index) => sendRequest(index)),
-  );
-  return responses.map(response => response.status).sort();
 }

@@ -146,11 +146,14 @@ export async function getRotationEntry(shop, technician) {
   return rotation.find(entry => entry.membershipId === technician.id);
 }
 
-export async function addWaitingCustomer(shop, values = {}) {
-  const request = shop.manager.client
+export function requestWaitlistEntry(shop, values = {}) {
+  return shop.manager.client
     .post('/waitlist')
     .send({serviceId: shop.service.id, ...values});
-  return (await request.expect(201)).body;
+}
+
+export async function addWaitingCustomer(shop, values = {}) {
+  return (await requestWaitlistEntry(shop, values).expect(201)).body;
 }
 
 /** Returns today's history entries, newest first. */
@@ -159,8 +162,16 @@ export async function getHistoryEntries(shop) {
   return (await request.expect(200)).body.entries;
 }
 
+export async function getHistoryActions(shop) {
+  return (await getHistoryEntries(shop)).map(({change}) => change.action);
+}
+
+export function requestShopUpdate(shop, values) {
+  return shop.manager.client.patch('/shop').send(values);
+}
+
 export function updateShop(shop, values) {
-  return shop.manager.client.patch('/shop').send(values).expect(200);
+  return requestShopUpdate(shop, values).expect(200);
 }
 
 export function requestMove(shop, technician, targetPosition) {
@@ -178,4 +189,10 @@ export function requestAdjustment(shop, technician, values = {}) {
 /** Returns the manager's pending request for `operation`, such as `cancel` or `reassign`. */
 export function requestTurnOperation(shop, turn, operation, body?) {
   return shop.manager.client.post(`/turns/${turn.id}/${operation}`).send(body);
+}
+
+export function requestReassignment(shop, turn, technician) {
+  return requestTurnOperation(shop, turn, 'reassign', {
+    membershipId: technician.id,
+  });
 }

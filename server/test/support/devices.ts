@@ -16,3 +16,12 @@ export async function getPushes({backgroundTasks, pushSender}, deviceToken) {
     .filter(message => message.token === deviceToken)
     .map(message => message.payload);
 }
+
+export async function listDeviceTokens(server, {id}) {
+  const rows = await server.context.db
+    .selectFrom('deviceTokens')
+    .select('token')
+    .where('membershipId', '=', id)
+    .execute();
+  return rows.map(row => row.token);
+}

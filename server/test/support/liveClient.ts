@@ -1,12 +1,8 @@
 import {once} from 'node:events';
 import {json} from 'node:stream/consumers';
-import {onTestFinished, vi} from 'vitest';
+import {onTestFinished} from 'vitest';
 import {WebSocket} from 'ws';
-
-/** Retries `condition` until it returns a truthy value, and returns that value. */
-export function waitUntil(condition) {
-  return vi.waitUntil(condition, {timeout: 30_000, interval: 10});
-}
+import {waitUntil} from './concurrency.js';
 
 function createSocket(server, path, options?) {
   const socket = new WebSocket(`${server.url}${path}`, options);

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {waitUntil} from './liveClient.js';
+import {waitUntil} from './concurrency.js';
 
 /** Locks one row in a transaction that stays open until the test commits it. */
 export async function lockRow({db}, table, column, value) {

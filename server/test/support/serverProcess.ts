@@ -4,7 +4,7 @@ import {fileURLToPath} from 'node:url';
 import {onTestFinished} from 'vitest';
 import {findAfternoonTimeZone} from '../../dev/demoSalon/timeZone.js';
 import {createClient, createShop} from './builders.js';
-import {waitUntil} from './liveClient.js';
+import {waitUntil} from './concurrency.js';
 
 /** Runs an entry point of the server in a child process, which is killed when the test ends. */
 export function spawnEntryPoint(path, environment) {
