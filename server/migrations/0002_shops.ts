@@ -46,7 +46,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       excluded_service_ids uuid[] not null default '{}',
       created_at timestamptz not null,
       removed_at timestamptz,
-      unique (shop_id, email)
+      idempotency_key text,
+      unique (shop_id, email),
+      unique (shop_id, idempotency_key)
     );
     create index on memberships (email);
 

@@ -15,7 +15,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       clock_in_lat double precision,
       clock_in_lng double precision,
       clock_in_accuracy_m double precision,
-      distance_m double precision
+      distance_m double precision,
+      -- The time of the last rotation.next push in this shift.
+      next_push_sent_at timestamptz
     );
     create index on shifts (shop_id, clock_in_at);
     create index on shifts (membership_id, clock_in_at);
@@ -35,5 +37,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on breaks (shift_id, start_at);
     create unique index breaks_one_open_per_shift
       on breaks (shift_id) where end_at is null;
+
+    -- Append-only. times_before is null for a shift that a manager added.
+    create table shift_corrections (
+      id uuid primary key default gen_random_uuid(),
+      sequence_number integer generated always as identity,
+      shop_id uuid not null references shops on delete cascade,
+      shift_id uuid not null references shifts on delete cascade,
+      corrected_by uuid not null references memberships,
+      created_at timestamptz not null,
+      reason text not null,
+      times_before jsonb,
+      times_after jsonb not null
+    );
+    create index on shift_corrections (shift_id);
   `.execute(db);
 }

@@ -24,6 +24,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       assigned_by uuid not null references memberships,
       started_at timestamptz,
       ended_at timestamptz,
+      -- The shop's manual_order before the finish; undoing the finish restores it.
+      cleared_manual_order uuid[] not null default '{}',
       idempotency_key text
     );
     -- An active turn has no ended_at; a done or cancelled turn has one.

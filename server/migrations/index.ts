@@ -3,10 +3,6 @@ import * as accounts from './0001_accounts.js';
 import * as shops from './0002_shops.js';
 import * as shifts from './0003_shifts.js';
 import * as turns from './0004_turns.js';
-import * as corrections from './0005_corrections.js';
-import * as nextPush from './0006_next_push.js';
-import * as staffIdempotency from './0007_staff_idempotency.js';
-import * as clearedManualOrder from './0008_cleared_manual_order.js';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -14,8 +10,4 @@ export const migrations: Record<string, Migration> = {
   '0002_shops': shops,
   '0003_shifts': shifts,
   '0004_turns': turns,
-  '0005_corrections': corrections,
-  '0006_next_push': nextPush,
-  '0007_staff_idempotency': staffIdempotency,
-  '0008_cleared_manual_order': clearedManualOrder,
 };
