@@ -18,7 +18,7 @@ export interface SortKey {
   clockInAt: Date;
 }
 
-export interface Comparison {
+interface Comparison {
   /** Negative if the first key precedes the second. */
   order: number;
   reason: PositionReason;

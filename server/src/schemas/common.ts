@@ -53,9 +53,18 @@ export function limitText(
     .meta({minLength, maxLength});
 }
 
-/** Text that a user types: trimmed and normalized to NFC. */
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, run => (run.includes('\n') ? '\n' : ' '));
+}
+
+/** Text that a user types: trimmed, normalized to NFC, and with single spaces and line breaks. */
 export function createTextSchema(minLength: number, maxLength: number) {
-  return limitText(z.string().trim().normalize('NFC'), minLength, maxLength);
+  const schema = z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .overwrite(collapseWhitespace);
+  return limitText(schema, minLength, maxLength);
 }
 
 export const reasonSchema = createTextSchema(1, 140);

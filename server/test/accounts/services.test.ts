@@ -72,6 +72,14 @@ test('a name is taken whatever its case and normalization form', async ({
   );
 });
 
+test('a name is taken whatever its spacing', async ({shop}) => {
+  await expectError(
+    requestServiceCreation(shop, {name: 'Gel \u00a0Manicure'}),
+    409,
+    'SERVICE_NAME_TAKEN',
+  );
+});
+
 test('concurrent requests with one name create one service', async ({shop}) => {
   expect(
     await getConcurrentStatuses(3, () => requestServiceCreation(shop)),

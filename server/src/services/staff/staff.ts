@@ -116,9 +116,9 @@ async function assertCanUpdateStaff(
   for (const serviceId of excludedServiceIds) {
     getService(scope.state, serviceId);
   }
-  // Only the invitee can accept an invite.
-  if (status && membership.status === 'invited') {
-    throw createMembershipStateError(membership, 'set the status of');
+  // Activating an invitee lets the desk clock her in; only her own join links an account.
+  if (status === 'inactive' && membership.status === 'invited') {
+    throw createMembershipStateError(membership, 'deactivate');
   }
   if (status === 'inactive' || role === 'technician') {
     await assertNotLastManager(scope, membership);
