@@ -31,7 +31,7 @@ export function getReasonBetween(
 }
 
 /** Returns the busy or on-break entry that is expected to be free first. */
-export function findFreeFirst(rotation: RotationEntry[]) {
+export function findFirstToBeAvailable(rotation: RotationEntry[]) {
   return rotation
     .flatMap(({membershipId, expectedFreeAt}) =>
       expectedFreeAt ? [{membershipId, expectedFreeAt}] : [],

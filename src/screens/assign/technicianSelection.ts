@@ -7,9 +7,9 @@ export interface TechnicianSelection {
   /** The manager's choice if it is still a candidate, otherwise the server's proposal. */
   selectedEntry: RotationEntry | undefined;
   /** The available technicians above the proposal, who do not do the service. */
-  passedOver: RotationEntry[];
+  skippedEntries: RotationEntry[];
   /** True if the manager chose a technician who is no longer a candidate. */
-  isChoiceLost: boolean;
+  isChosenUnavailable: boolean;
 }
 
 /** A customer with a request or an appointment can wait for a busy technician; a walk-in cannot. */
@@ -32,9 +32,9 @@ export function getTechnicianSelection(
   return {
     candidates,
     selectedEntry: chosenEntry ?? proposedEntry,
-    passedOver: chosenEntry
+    skippedEntries: chosenEntry
       ? []
       : availableEntries.filter(({position}) => position < proposedPosition),
-    isChoiceLost: values.chosenId !== '' && !chosenEntry,
+    isChosenUnavailable: values.chosenId !== '' && !chosenEntry,
   };
 }

@@ -61,7 +61,7 @@ export function useTurnAlerts() {
   const handleTurnChange = useEffectEvent(() => {
     dispatch(alertedTurnChanged(ownTurn?.id ?? null));
     if (ownTurn) {
-      // A turn in progress is news only if it was reassigned while the app was running.
+      // A turn in progress raises an alert only if it was reassigned while the app was running.
       if (ownTurn.status === 'assigned' || hasLoaded.current) {
         reportNewTurn(ownTurn);
       }
@@ -84,8 +84,8 @@ export function useTurnAlerts() {
     hasLoaded.current = isFromServer;
   }, [alertedTurnId, isFromServer, ownTurnId]);
 
-  const isActedOn =
+  const hasStatusChanged =
     alert?.kind === 'assigned' && alert.turn.status !== ownTurn?.status;
   const dismissAlert = useCallback(() => setAlert(null), []);
-  return {alert: isActedOn ? null : alert, dismissAlert};
+  return {alert: hasStatusChanged ? null : alert, dismissAlert};
 }

@@ -8,7 +8,7 @@ import {getWorkedMs} from '../../utils/workedTime';
 
 export type OpenShift = CurrentShift & {shift: ShiftRecord};
 
-/** Returns the cached response only if it describes the shift of `entry` and can be trusted for its hours. */
+/** Returns the cached response only if it describes the shift of `entry` and its breaks are current. */
 export function findOpenShift(
   {currentData, error}: {currentData?: CurrentShift; error?: unknown},
   entry: RotationEntry,

@@ -39,7 +39,7 @@ const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
   const shopName = useAppSelector(state => selectShop(state)?.name);
   const boardQuery = useBoardQuery();
   const technicianSheet = useSheetState<string>();
-  const turnSheet = useSheetState<RecordedTurn>();
+  const finishedTurnSheet = useSheetState<RecordedTurn>();
   const board = boardQuery.currentData;
   const isTablet = dimensions.width >= sizes.tabletWidth;
   const layout = getSheetLayout(dimensions, isTablet);
@@ -72,7 +72,7 @@ const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
               row={row}
               layout={layout}
               onSelectTechnician={technicianSheet.open}
-              onSelectTurn={turnSheet.open}
+              onSelectTurn={finishedTurnSheet.open}
             />
           ))}
         </ListCard>
@@ -115,11 +115,11 @@ const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
         isVisible={technicianSheet.isVisible}
         onClose={technicianSheet.close}
       />
-      {turnSheet.item && (
+      {finishedTurnSheet.item && (
         <FinishedTurnSheet
-          turn={turnSheet.item}
-          isVisible={turnSheet.isVisible}
-          onClose={turnSheet.close}
+          turn={finishedTurnSheet.item}
+          isVisible={finishedTurnSheet.isVisible}
+          onClose={finishedTurnSheet.close}
         />
       )}
     </>

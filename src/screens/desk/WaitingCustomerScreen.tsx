@@ -66,7 +66,7 @@ const WaitingCustomerScreen = ({
     },
   });
 
-  function leaveWithoutPrompt() {
+  function closeWithoutPrompt() {
     discardGuardProps.isSavedRef.current = true;
     navigation.goBack();
   }
@@ -83,7 +83,7 @@ const WaitingCustomerScreen = ({
         customer && (
           <RemoveCustomerButton
             customer={customer}
-            onRemoved={leaveWithoutPrompt}
+            onRemoved={closeWithoutPrompt}
           />
         )
       }

@@ -13,7 +13,7 @@ interface TextContext {
 }
 
 /** A removed member is not on the board, and keeps her full name. */
-function getName(
+function getMemberName(
   member: HistoryMember | null,
   {shortNamesById}: TextContext,
 ): string {
@@ -28,14 +28,14 @@ function getSentence(
 ): string {
   const {t, formatTurns} = context;
   const names = {
-    actor: getName(actor, context),
-    name: getName(subject, context),
+    actor: getMemberName(actor, context),
+    name: getMemberName(subject, context),
   };
   const values = {
     ...names,
     service: 'serviceName' in change ? change.serviceName : '',
   };
-  const agent =
+  const actorKind =
     actor && actor.membershipId !== subject?.membershipId ? 'other' : 'own';
 
   switch (change.action) {
@@ -43,11 +43,11 @@ function getSentence(
     case 'shift.closed':
     case 'turn.started':
     case 'turn.finished':
-      return t(`desk.history.${change.action}.${agent}`, values);
+      return t(`desk.history.${change.action}.${actorKind}`, values);
     case 'break.started':
     case 'break.ended':
       return t(
-        `desk.history.${change.action}.${actor ? agent : 'automatic'}`,
+        `desk.history.${change.action}.${actor ? actorKind : 'automatic'}`,
         names,
       );
     case 'skills.updated':
@@ -62,7 +62,7 @@ function getSentence(
     case 'turn.reassigned':
       return t('desk.history.turn.reassigned', {
         ...values,
-        previousName: getName(previousMember, context),
+        previousName: getMemberName(previousMember, context),
       });
     case 'turn.service_changed':
       return t('desk.history.turn.service_changed', {
@@ -145,7 +145,7 @@ function getNotes(
       return overriddenMember
         ? [
             t('desk.history.note.proposed', {
-              name: getName(overriddenMember, context),
+              name: getMemberName(overriddenMember, context),
             }),
           ]
         : [];
@@ -176,7 +176,11 @@ function getNotes(
     case 'waitlist.added':
     case 'waitlist.updated':
       return subject
-        ? [t('desk.history.note.requested', {name: getName(subject, context)})]
+        ? [
+            t('desk.history.note.requested', {
+              name: getMemberName(subject, context),
+            }),
+          ]
         : [];
     case 'rules.updated':
       return getRuleNotes(change.rules, context);

@@ -33,5 +33,7 @@ export function proposeColor(services: Service[]): ServiceColor {
     services.filter(service => service.colorHex === hex).length;
   return servicePalette
     .map(({hex}) => hex)
-    .reduce((best, hex) => (countUses(hex) < countUses(best) ? hex : best));
+    .reduce((leastUsed, hex) =>
+      countUses(hex) < countUses(leastUsed) ? hex : leastUsed,
+    );
 }

@@ -45,8 +45,8 @@ const TurnDetails = ({turn}: Props) => {
           </AppText>
         </View>
       </View>
-      <View style={styles.facts}>
-        <View accessible style={styles.fact}>
+      <View style={styles.fields}>
+        <View accessible style={styles.field}>
           <AppText variant="secondary">{t('board.turn.customer')}</AppText>
           <AppText variant="section">
             {joinDetails(
@@ -56,7 +56,7 @@ const TurnDetails = ({turn}: Props) => {
           </AppText>
         </View>
         {instant && (
-          <View accessible style={styles.fact}>
+          <View accessible style={styles.field}>
             <AppText variant="secondary">
               {t(
                 turn.startedAt
@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
   service: {flexDirection: 'row', overflow: 'hidden', borderRadius: radii.card},
   bar: {width: spacing.sm},
   serviceText: {flex: 1, gap: spacing.xxs, padding: spacing.lg},
-  facts: {flexDirection: 'row', gap: spacing.md},
-  fact: {flex: 1, gap: spacing.xxs},
+  fields: {flexDirection: 'row', gap: spacing.md},
+  field: {flex: 1, gap: spacing.xxs},
   note: {
     gap: spacing.xxs,
     padding: spacing.md + spacing.xxs,

@@ -36,11 +36,11 @@ export function resolveWallTime(
   const dateTime = parseDateTime(`${date}T${time}`);
   const later = toZoned(dateTime, timeZone, 'later');
   const isSkipped = toCalendarDateTime(later).compare(dateTime) !== 0;
-  const keepsOffset =
+  const isOffsetKept =
     previousInstant &&
     getZonedTime(previousInstant, timeZone).offset === later.offset;
   const result =
-    isSkipped || keepsOffset ? later : toZoned(dateTime, timeZone, 'earlier');
+    isSkipped || isOffsetKept ? later : toZoned(dateTime, timeZone, 'earlier');
   return result.toAbsoluteString();
 }
 

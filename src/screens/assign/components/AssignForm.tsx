@@ -126,7 +126,7 @@ const AssignForm = ({
         footer={
           <>
             <Notice message={errors.serviceId?.message ?? formError} />
-            {selection.isChoiceLost && !formError && (
+            {selection.isChosenUnavailable && !formError && (
               <Notice
                 tone="warning"
                 message={t('assign.noLongerAvailable', {

@@ -19,7 +19,7 @@ const TechnicianSection = ({selection, service, onSelect}: Props) => {
   const {t} = useTranslation();
   const {formatNames} = useFormatters();
   const {getShortName} = useBoardLookups();
-  const {candidates, selectedEntry, passedOver} = selection;
+  const {candidates, selectedEntry, skippedEntries} = selection;
   const availableCount = candidates.filter(isAvailable).length;
 
   return (
@@ -33,14 +33,14 @@ const TechnicianSection = ({selection, service, onSelect}: Props) => {
           message={t('assign.nobodyFree')}
         />
       )}
-      {service && passedOver.length > 0 && (
+      {service && skippedEntries.length > 0 && (
         <Notice
           tone="info"
           icon={Info}
           message={t('assign.passedOver', {
-            count: passedOver.length,
+            count: skippedEntries.length,
             names: formatNames(
-              passedOver.map(entry => getShortName(entry.membershipId)),
+              skippedEntries.map(entry => getShortName(entry.membershipId)),
             ),
             service: service.name,
           })}

@@ -16,7 +16,7 @@ interface Props {
   onExplain: (membershipId: string) => void;
 }
 
-/** Answers "where do I stand?" for each state of the signed-in technician. */
+/** Shows the signed-in technician's position or status. */
 const PositionBanner = ({rotation, onExplain}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import {selectIsManager} from '../../../redux/session/selectors';
 import {useAppSelector} from '../../../redux/store';
 import {isAvailable} from '../../../utils/rotation';
 import {joinDetails} from '../../../utils/text';
-import FreeFirstText from '../../shared/rotation/FreeFirstText';
+import FirstAvailableText from '../../shared/rotation/FirstAvailableText';
 import RotationList from './RotationList';
 
 const STATUSES = ['available', 'busy', 'on_break'] as const;
@@ -57,7 +57,7 @@ const RotationSection = ({rotation, onSelect, onScrollTo}: Props) => {
         layout.current = nativeEvent.layout;
       }}>
       {availableCount === 0 && !isManager && (
-        <FreeFirstText rotation={rotation} />
+        <FirstAvailableText rotation={rotation} />
       )}
       <RotationList
         rotation={rotation}

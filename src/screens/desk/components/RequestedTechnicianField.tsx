@@ -25,7 +25,7 @@ const RequestedTechnicianField = () => {
   if (source === 'walk_in') {
     return null;
   }
-  // Alphabetical, so a change of the rotation does not move a chip under the finger.
+  // Alphabetical, so a change of the rotation does not move a chip during a press.
   const options = [...shortNamesById]
     .map(([value, label]) => ({value, label}))
     .sort((a, b) => a.label.localeCompare(b.label));

@@ -77,21 +77,21 @@ const AccessSection = ({member}: Props) => {
   async function performAction(action: StaffAction) {
     // Withdrawing an invitee's invite also removes her.
     const isRemoval = action === 'remove' || member.status === 'invited';
-    const isDone = await runAction(
+    const isSuccess = await runAction(
       sendAction(action),
       t(`manage.actions.${action}.success`, {name}),
     );
-    if (isDone && isRemoval) {
+    if (isSuccess && isRemoval) {
       navigation.goBack();
     }
   }
 
   function renderConfirmation(action: StaffAction) {
-    const cancelsTurn =
+    const isTurnCancelled =
       hasActiveTurn && (action === 'deactivate' || action === 'remove');
     const paragraphs = [
       t(`manage.actions.${action}.message`, {name}),
-      ...(cancelsTurn ? [t('manage.actions.turnWarning', {name})] : []),
+      ...(isTurnCancelled ? [t('manage.actions.turnWarning', {name})] : []),
     ];
     return (
       <ConfirmationModal

@@ -30,7 +30,7 @@ const RadiusSlider = ({radiusM, onChange}: Props) => {
           {valueText}
         </AppText>
       </View>
-      {/* The native control announces a percentage, so this view speaks for it in metres. */}
+      {/* The native control announces a percentage, so this view announces the value in metres. */}
       <View
         accessible
         // iOS derives its adjustable trait from this value, and not from `role="slider"`.

@@ -4,14 +4,14 @@ import type {Board, Shop} from '../../../api/generatedApi';
 import {AppText, GradientCard} from '../../../components/ui';
 import {colors, radii, spacing} from '../../../theme';
 
-const FIGURE_NAMES = ['clockedIn', 'turnsToday', 'waiting'] as const;
+const METRIC_NAMES = ['clockedIn', 'turnsToday', 'waiting'] as const;
 
 interface Props {
   shop: Shop;
   board: Board | null;
 }
 
-function countFigures({rotation, offDuty, waitlist}: Board) {
+function getMetrics({rotation, offDuty, waitlist}: Board) {
   return {
     clockedIn: rotation.length,
     turnsToday: [...rotation, ...offDuty].reduce(
@@ -24,7 +24,7 @@ function countFigures({rotation, offDuty, waitlist}: Board) {
 
 const ShopOverviewCard = ({shop, board}: Props) => {
   const {t} = useTranslation();
-  const figures = board && countFigures(board);
+  const metrics = board && getMetrics(board);
 
   return (
     <GradientCard gradient="brand">
@@ -41,12 +41,12 @@ const ShopOverviewCard = ({shop, board}: Props) => {
           </AppText>
         )}
       </View>
-      {figures && (
-        <View style={styles.figures}>
-          {FIGURE_NAMES.map(name => (
-            <View key={name} accessible style={styles.figure}>
+      {metrics && (
+        <View style={styles.metrics}>
+          {METRIC_NAMES.map(name => (
+            <View key={name} accessible style={styles.metric}>
               <AppText variant="heading" color={colors.onGradient} isNumeric>
-                {figures[name]}
+                {metrics[name]}
               </AppText>
               <AppText variant="caption" color={colors.onGradient} isCentered>
                 {t(`manage.overview.${name}`)}
@@ -60,8 +60,8 @@ const ShopOverviewCard = ({shop, board}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', gap: spacing.sm},
-  figure: {
+  metrics: {flexDirection: 'row', gap: spacing.sm},
+  metric: {
     flex: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

@@ -26,7 +26,7 @@ import RadiusSlider from './RadiusSlider';
 import ZonePreview from './ZonePreview';
 
 /** The smallest radius: a centre that is further off can leave the shop outside its own zone. */
-const MAX_GOOD_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 interface Props {
   form: UseFormReturn<ShopFormValues>;
@@ -80,7 +80,7 @@ const ZoneFields = ({form: {control, setValue}}: Props) => {
     if (accuracyM < 0) {
       return t('manage.zone.unknownAccuracy');
     }
-    return accuracyM > MAX_GOOD_ACCURACY_M
+    return accuracyM > MAX_ACCURACY_M
       ? t('manage.zone.poorFix', {accuracyM})
       : undefined;
   }

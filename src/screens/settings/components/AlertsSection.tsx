@@ -55,7 +55,7 @@ const AlertsSection = () => {
             onPress={changePermission}
           />
           {isOff && (
-            <View style={styles.remedy}>
+            <View style={styles.warning}>
               <Notice
                 tone="warning"
                 message={t('settings.notifications.warning')}
@@ -87,7 +87,7 @@ const AlertsSection = () => {
 };
 
 const styles = StyleSheet.create({
-  remedy: {gap: spacing.sm, padding: spacing.md, paddingTop: 0},
+  warning: {gap: spacing.sm, padding: spacing.md, paddingTop: 0},
 });
 
 export default AlertsSection;

@@ -22,7 +22,7 @@ import {
 import {spacing} from '../../../theme';
 import LockedPhoneNotice from './LockedPhoneNotice';
 
-const OCCASIONS = [
+const ALERT_TYPES = [
   {key: 'turn', icon: BellRing, tone: 'brand'},
   {key: 'next', icon: ListOrdered, tone: 'success'},
   {key: 'break', icon: Coffee, tone: 'info'},
@@ -68,8 +68,8 @@ const PermissionPromptSheet = () => {
         </>
       }>
       <AppText>{t('notifications.prompt.message')}</AppText>
-      {OCCASIONS.map(({key, icon, tone}) => (
-        <View key={key} style={styles.occasion}>
+      {ALERT_TYPES.map(({key, icon, tone}) => (
+        <View key={key} style={styles.alertType}>
           <IconTile icon={icon} tone={tone} />
           <AppText variant="row">{t(`notifications.prompt.${key}`)}</AppText>
         </View>
@@ -80,7 +80,7 @@ const PermissionPromptSheet = () => {
 };
 
 const styles = StyleSheet.create({
-  occasion: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  alertType: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
 });
 
 export default PermissionPromptSheet;

@@ -10,7 +10,7 @@ import {colors} from '../../../theme';
 import {getInitials} from '../../../utils/names';
 import {isNext} from '../../../utils/rotation';
 import BannerContent from './BannerContent';
-import FreeFirstText from './FreeFirstText';
+import FirstAvailableText from './FirstAvailableText';
 
 interface Props {
   rotation: RotationEntry[];
@@ -32,7 +32,7 @@ const NextUpCard = ({rotation}: Props) => {
         />
       ) : (
         <BannerContent badge={Hourglass} title={t('board.nextUp.nobody')}>
-          <FreeFirstText rotation={rotation} color={colors.onGradient} />
+          <FirstAvailableText rotation={rotation} color={colors.onGradient} />
         </BannerContent>
       )}
       {isManager && (

@@ -6,7 +6,7 @@ import {formatCredit} from '../../../i18n/formatters';
 import {getReasonBetween, isAvailable} from '../../../utils/rotation';
 import {joinDetails} from '../../../utils/text';
 
-/** Puts the server's position reasons into words. */
+/** Returns functions that format the server's position reasons. */
 export function usePositionTexts() {
   const {t} = useTranslation();
   const {formatNames, formatTime} = useFormatters();
@@ -46,32 +46,32 @@ export function usePositionTexts() {
 
     /** Why `first` precedes `second`, with the two values that were compared. */
     describePair(first: RotationEntry, second: RotationEntry): string {
-      const name = {first: getShortName(first.membershipId)};
+      const firstName = getShortName(first.membershipId);
       const reason = getReasonBetween(first, second);
       switch (reason) {
         case 'fewer_turns':
           return t('board.why.fewer_turns', {
-            ...name,
+            first: firstName,
             firstValue: formatCredit(first.turnCredit),
             secondValue: formatCredit(second.turnCredit),
           });
         case 'free_longer':
           return first.lastTurnEndedAt && second.lastTurnEndedAt
             ? t('board.why.free_longer', {
-                ...name,
+                first: firstName,
                 firstValue: formatTime(first.lastTurnEndedAt),
                 secondValue: formatTime(second.lastTurnEndedAt),
               })
-            : t('board.why.no_turn_yet', name);
+            : t('board.why.no_turn_yet', {first: firstName});
         case 'clocked_in_earlier':
           return t('board.why.clocked_in_earlier', {
-            ...name,
+            first: firstName,
             firstValue: formatTime(first.clockInAt),
             secondValue: formatTime(second.clockInAt),
           });
         case 'moved_by_manager':
         case 'tie_break':
-          return t(`board.why.${reason}`, name);
+          return t(`board.why.${reason}`, {first: firstName});
       }
     },
   };

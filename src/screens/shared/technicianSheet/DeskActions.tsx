@@ -27,11 +27,11 @@ interface Props {
   entry: RotationEntry | undefined;
   onClockOut: (membershipId: string) => void;
   /** Called before an action opens another screen or sheet. */
-  onLeave: () => void;
+  onNavigate: () => void;
 }
 
 /** What a manager can do for a technician in her current status. */
-const DeskActions = ({membershipId, entry, onClockOut, onLeave}: Props) => {
+const DeskActions = ({membershipId, entry, onClockOut, onNavigate}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -49,7 +49,7 @@ const DeskActions = ({membershipId, entry, onClockOut, onLeave}: Props) => {
     return {
       label,
       onPress() {
-        onLeave();
+        onNavigate();
         open();
       },
     };

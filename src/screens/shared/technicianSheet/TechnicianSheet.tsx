@@ -39,7 +39,7 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
   const entry = useAppSelector(state =>
     selectRotationEntry(state, membershipId),
   );
-  const turnSheet = useSheetState<RecordedTurn>();
+  const finishedTurnSheet = useSheetState<RecordedTurn>();
   const clockOutPrompt = useSheetState<string>();
   const carryOverLabel = useCarryOverLabel(entry);
   const availableCount = rotation.filter(isAvailable).length;
@@ -74,7 +74,7 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
             membershipId={record.membershipId}
             entry={entry}
             onClockOut={clockOutPrompt.open}
-            onLeave={onClose}
+            onNavigate={onClose}
           />
         )}
         {entry && <PositionExplanation entry={entry} rotation={rotation} />}
@@ -82,15 +82,15 @@ const TechnicianSheet = ({membershipId, isVisible, onClose}: Props) => {
           <TurnLedger
             date={board.businessDate}
             record={record}
-            onSelectTurn={isManager ? turnSheet.open : undefined}
+            onSelectTurn={isManager ? finishedTurnSheet.open : undefined}
           />
         )}
       </ModalSheet>
-      {turnSheet.item && (
+      {finishedTurnSheet.item && (
         <FinishedTurnSheet
-          turn={turnSheet.item}
-          isVisible={turnSheet.isVisible}
-          onClose={turnSheet.close}
+          turn={finishedTurnSheet.item}
+          isVisible={finishedTurnSheet.isVisible}
+          onClose={finishedTurnSheet.close}
         />
       )}
       {clockOutPrompt.item && (

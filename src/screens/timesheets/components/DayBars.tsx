@@ -26,7 +26,7 @@ const VARIANTS = {
 interface Props {
   days: DayMinutes[];
   /** The minutes of a bar at full height. */
-  fullMin: number;
+  maxMin: number;
   flaggedDates?: string[];
   variant?: keyof typeof VARIANTS;
 }
@@ -34,7 +34,7 @@ interface Props {
 /** Decorative: a technician's timesheet states each day's hours as text. */
 const DayBars = ({
   days,
-  fullMin,
+  maxMin,
   flaggedDates = [],
   variant = 'card',
 }: Props) => {
@@ -43,7 +43,7 @@ const DayBars = ({
   const {height, bar, track, label} = VARIANTS[variant];
 
   const getFraction = ({workedMin}: DayMinutes) =>
-    workedMin / Math.max(fullMin, 1);
+    workedMin / Math.max(maxMin, 1);
   const buildPath = (getValue: (day: DayMinutes) => number) =>
     buildBarPath(days.map(getValue), width, height);
 

@@ -12,7 +12,7 @@ interface Props {
   shift?: ShiftRecord;
 }
 
-/** States the hours that saving would give, or why there are none to state. */
+/** Shows the hours that result from the edits, or why they are unavailable. */
 const HoursPreview = ({
   form: {previewStatus, preview, draft, hasEdits},
   shift,

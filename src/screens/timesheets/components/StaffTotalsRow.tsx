@@ -10,7 +10,7 @@ import {joinDetails} from '../../../utils/text';
 import DayBars from './DayBars';
 
 /** Every row has this scale, so rows are comparable and one forgotten shift does not flatten the others. */
-const FULL_BAR_MIN = 12 * 60;
+const MAX_BAR_MIN = 12 * 60;
 
 interface Props {
   row: TimesheetRow;
@@ -54,7 +54,7 @@ const StaffTotalsRow = ({row, flaggedDates, onPress}: Props) => {
       {hasWorked && (
         <DayBars
           days={row.days}
-          fullMin={FULL_BAR_MIN}
+          maxMin={MAX_BAR_MIN}
           flaggedDates={flaggedDates}
         />
       )}

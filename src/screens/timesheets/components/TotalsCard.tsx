@@ -43,11 +43,7 @@ const TotalsCard = ({totals, days}: Props) => {
           )}
         </AppText>
       </View>
-      <DayBars
-        variant="gradient"
-        days={days}
-        fullMin={getLongestDayMin(days)}
-      />
+      <DayBars variant="gradient" days={days} maxMin={getLongestDayMin(days)} />
     </GradientCard>
   );
 };

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {RotationEntry} from '../../../api/generatedApi';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {findFreeFirst} from '../../../utils/rotation';
+import {findFirstToBeAvailable} from '../../../utils/rotation';
 import {getMinutesUntil} from '../../../utils/time';
 import LiveText from '../live/LiveText';
 
@@ -12,22 +12,22 @@ interface Props {
 }
 
 /** Names the technician who is expected to be free first. */
-const FreeFirstText = ({rotation, color}: Props) => {
+const FirstAvailableText = ({rotation, color}: Props) => {
   const {t} = useTranslation();
   const {formatDuration} = useFormatters();
   const {getShortName} = useBoardLookups();
-  const freeFirst = findFreeFirst(rotation);
-  if (!freeFirst) {
+  const entry = findFirstToBeAvailable(rotation);
+  if (!entry) {
     return null;
   }
-  const name = getShortName(freeFirst.membershipId);
+  const name = getShortName(entry.membershipId);
 
   return (
     <LiveText
       variant="secondary"
       color={color}
       getText={nowMs => {
-        const waitMin = getMinutesUntil(freeFirst.expectedFreeAt, nowMs);
+        const waitMin = getMinutesUntil(entry.expectedFreeAt, nowMs);
         return waitMin === 0
           ? t('board.freeFirstNow', {name})
           : t('board.freeFirst', {name, duration: formatDuration(waitMin)});
@@ -36,4 +36,4 @@ const FreeFirstText = ({rotation, color}: Props) => {
   );
 };
 
-export default FreeFirstText;
+export default FirstAvailableText;
