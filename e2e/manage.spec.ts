@@ -31,7 +31,7 @@ test("a service edit reaches another phone's Board live", async ({
   );
 });
 
-test('deactivating a busy technician cancels her turn and signs her phone out', async ({
+test('the manager deactivates a busy technician after a warning about her turn', async ({
   shop,
   openPhone,
 }) => {

@@ -4,7 +4,7 @@ import {expect, test} from './support/fixtures.js';
 import {inspectScreen} from './support/inspectScreen.js';
 import {getButton, getSheet, openTab} from './support/phone.js';
 
-test('Settings holds long names and changes the language', async ({
+test('Settings fits long names and changes the language', async ({
   server,
   openPhone,
 }) => {

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {buildAccount} from '../support/builders';
+import {buildAccountWithoutShop} from '../support/builders';
 import {createStorage, press, renderApp, typeText} from '../support/renderApp';
 
 async function openSignedOutScreen(buttonName) {
   const app = await renderApp({
-    account: {...buildAccount(), membership: null, shop: null},
+    account: buildAccountWithoutShop(),
     storage: createStorage({token: null}),
   });
   await press(buttonName);

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {setAppState} from '../support/appState';
-import {buildAccount} from '../support/builders';
+import {buildAccount, buildAccountWithoutShop} from '../support/builders';
 import {press, renderApp, typeText} from '../support/renderApp';
 
-const NO_SHOP_ACCOUNT = {...buildAccount(), membership: null, shop: null};
+const NO_SHOP_ACCOUNT = buildAccountWithoutShop();
 const INACTIVE_SHOP_ACCOUNT = buildAccount({shop: {active: false}});
 
 function expectBoard() {

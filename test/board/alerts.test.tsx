@@ -63,7 +63,7 @@ test('the banner opens My Turn', async () => {
   expect(screen.getByRole('heading', {name: 'My Turn'})).toBeOnTheScreen();
 });
 
-test('the banner leaves when the turn is started', async () => {
+test('the banner closes when the turn is started', async () => {
   const {sendBoard} = await renderApp({board: buildBusyBoard()});
 
   await sendBoard(

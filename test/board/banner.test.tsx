@@ -72,7 +72,7 @@ test('technicians who are ahead for different reasons are counted', async () => 
   ).toBeOnTheScreen();
 });
 
-test('two technicians with one first name are told apart', async () => {
+test('two technicians with one first name are distinguished', async () => {
   await renderRotation([
     linh,
     {ahead: [{reason: 'fewer_turns', positions: [1]}]},

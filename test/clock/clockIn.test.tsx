@@ -1,6 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {screen} from '@testing-library/react-native';
 import {INITIAL_PHONE_STATE} from '../../dev/standIns/simulatedPhone';
+import {setAppState} from '../support/appState';
 import {buildBoard, buildEntry} from '../support/builders';
 import {advanceTime, press, renderApp} from '../support/renderApp';
 import {buildCurrentShift, buildShift} from '../support/shiftBuilders';
@@ -15,25 +15,12 @@ async function openClock(phoneState = {}) {
   return app;
 }
 
-async function returnToApp() {
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
-  await advanceTime(100);
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
-
 test('Clock In sends only the coordinates and the accuracy', async () => {
   const {server} = await openClock();
 
   await press('Clock In');
 
-  expect(server.getRequests(CLOCK_IN).map(({body}) => body)).toEqual([
-    INITIAL_PHONE_STATE.fix,
-  ]);
+  expect(server.getRequestBodies(CLOCK_IN)).toEqual([INITIAL_PHONE_STATE.fix]);
   expect(screen.getByText("You're clocked in")).toBeOnTheScreen();
 });
 
@@ -93,7 +80,7 @@ test('returning from Settings shows the problem that remains', async () => {
   await press('Clock In');
 
   await updatePhone({locationPermission: 'approximate'});
-  await returnToApp();
+  await setAppState('active');
 
   expect(screen.getByText('Precise location is needed')).toBeOnTheScreen();
 });
@@ -120,13 +107,13 @@ test.each([
 test.each([
   [422, 'LOW_ACCURACY', /move near a window/],
   [503, 'DATABASE_UNAVAILABLE', /briefly unavailable/],
-])('a %d %s has its own remedy', async (status, code, remedy) => {
+])('a %d %s has its own expectedText', async (status, code, expectedText) => {
   const {server} = await openClock();
   server.respondWithError(CLOCK_IN, status, code);
 
   await press('Clock In');
 
-  expect(screen.getByText(remedy)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a clock-in with no connection is not queued', async () => {

@@ -4,10 +4,11 @@ import {
   buildBoard,
   buildEntry,
   buildManagerAccount,
+  buildOffDutyRecord,
 } from '../support/builders';
 import {press, typeText} from '../support/renderApp';
 import {buildShift} from '../support/shiftBuilders';
-import {buildOffDutyRecord, renderDesk} from './support';
+import {renderDesk} from './support';
 
 const GRACE = {membershipId: 'grace', displayName: 'Grace Tran'};
 const CLOCK_IN_ROUTE = 'POST /staff/amy/clock-in';

@@ -4,7 +4,7 @@ import {
   buildManagerAccount,
   getInstant,
 } from '../support/builders';
-import {renderApp} from '../support/renderApp';
+import {press, renderApp} from '../support/renderApp';
 
 export const KIM = {membershipId: 'kim', displayName: 'Kim Pham', position: 2};
 
@@ -36,20 +36,7 @@ export function buildFinishedTurn(values = {}) {
   };
 }
 
-export function buildOffDutyRecord(values = {}) {
-  return {
-    membershipId: 'amy',
-    displayName: 'Amy Le',
-    turnsToday: 0,
-    turnCredit: 0,
-    lastTurnEndedAt: null,
-    finishedTurns: [],
-    adjustments: [],
-    excludedServiceIds: [],
-    isReassignable: true,
-    ...values,
-  };
-}
+export const ONE_TURN = {turnCredit: 1, finishedTurns: [buildFinishedTurn()]};
 
 /** Starts the manager's app on a board where Mai and Kim are available. */
 export function renderDesk(boardValues = {}, options = {}) {
@@ -61,4 +48,10 @@ export function renderDesk(boardValues = {}, options = {}) {
     }),
     ...options,
   });
+}
+
+export async function openTurnSheet(boardValues, options?) {
+  const app = await renderDesk(boardValues, options);
+  await press('Turn sheet');
+  return app;
 }

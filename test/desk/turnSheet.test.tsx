@@ -1,39 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getSheetLayout} from '../../src/screens/desk/turnSheet';
 import {
-  buildAccount,
   buildEntry,
+  buildOffDutyRecord,
   buildTurn,
   getInstant,
 } from '../support/builders';
-import {press} from '../support/renderApp';
-import {buildBreak} from '../support/shiftBuilders';
-import {
-  buildFinishedTurn,
-  buildOffDutyRecord,
-  KIM,
-  renderDesk,
-} from './support';
-
-const ONE_TURN = {turnCredit: 1, finishedTurns: [buildFinishedTurn()]};
-
-async function openTurnSheet(boardValues, options?) {
-  const app = await renderDesk(boardValues, options);
-  await press('Turn sheet');
-  return app;
-}
-
-function buildHistory(entryCount, hasMore) {
-  const mai = {membershipId: 'mai', displayName: 'Mai Nguyễn'};
-  const entries = Array.from({length: entryCount}, (_, index) => ({
-    id: String(index),
-    at: getInstant(-index),
-    actor: mai,
-    subject: mai,
-    change: {action: 'shift.opened'},
-  }));
-  return {businessDate: '2027-01-09', entries, hasMore};
-}
+import {buildFinishedTurn, ONE_TURN, openTurnSheet} from './support';
 
 test('a row shows each turn and adjustment with its amount, then the active turn', async () => {
   const entry = buildEntry({
@@ -96,118 +69,3 @@ test.each([
     expect(getSheetLayout({width, fontScale}, hasAside)).toEqual(expected);
   },
 );
-
-test('a technician can read a finished turn but not correct it', async () => {
-  await openTurnSheet(
-    {rotation: [buildEntry(ONE_TURN)]},
-    {account: buildAccount()},
-  );
-
-  await press(/^Gel Manicure/);
-
-  expect(screen.getByText('Nora')).toBeOnTheScreen();
-  expect(screen.queryByText('Correct this turn')).toBeNull();
-});
-
-test.each([
-  [
-    'Not while Mai has another customer.',
-    {rotation: [buildEntry({...ONE_TURN, status: 'busy'})]},
-  ],
-  [
-    "End Mai's break first.",
-    {
-      rotation: [
-        buildEntry({
-          ...ONE_TURN,
-          status: 'on_break',
-          openBreak: buildBreak({kind: 'auto', startAt: getInstant(-2)}),
-        }),
-      ],
-    },
-  ],
-  [
-    'Amy has clocked out since this turn.',
-    {offDuty: [buildOffDutyRecord(ONE_TURN)]},
-  ],
-])('an undo that is not possible says "%s"', async (text, boardValues) => {
-  await openTurnSheet(boardValues);
-
-  await press(/^Gel Manicure/);
-
-  expect(screen.getByText(text)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: /Undo finish/})).toBeNull();
-});
-
-test('reassigning a finished turn shows both resulting counts', async () => {
-  await openTurnSheet({
-    rotation: [buildEntry(ONE_TURN), buildEntry({...KIM, turnCredit: 1.5})],
-  });
-  await press(/^Gel Manicure/);
-  await press('Reassign');
-
-  await press(/Kim Pham/, 'radio');
-
-  expect(
-    screen.getByText('Mai will have 0 turns, and Kim 2½ turns.'),
-  ).toBeOnTheScreen();
-});
-
-test('a finished turn is not offered to someone who has not worked today', async () => {
-  const absent = buildOffDutyRecord({
-    membershipId: 'yen',
-    displayName: 'Yen',
-    isReassignable: false,
-  });
-  await openTurnSheet({
-    rotation: [buildEntry(ONE_TURN)],
-    offDuty: [buildOffDutyRecord(), absent],
-  });
-
-  await press(/^Gel Manicure/);
-  await press('Reassign');
-
-  expect(screen.getByRole('radio')).toHaveTextContent(/Amy Le/);
-});
-
-test('a reassignment that is refused with NOT_CLOCKED_IN names the technician', async () => {
-  const {server} = await openTurnSheet({
-    rotation: [buildEntry(ONE_TURN)],
-    offDuty: [buildOffDutyRecord()],
-  });
-  server.respondWithError(
-    'POST /turns/finished/reassign',
-    409,
-    'NOT_CLOCKED_IN',
-  );
-  await press(/^Gel Manicure/);
-  await press('Reassign');
-  await press(/Amy Le/, 'radio');
-
-  await press('Move to Amy');
-
-  expect(screen.getByText("Amy hasn't worked today.")).toBeOnTheScreen();
-});
-
-test('the history loads after Retry', async () => {
-  const {server} = await openTurnSheet({});
-  await press(/Full history/);
-  server.respond('GET /history', buildHistory(0, false));
-
-  await press('Retry');
-
-  expect(screen.getByText('Nothing yet today')).toBeOnTheScreen();
-});
-
-test('Show earlier loads older entries', async () => {
-  const {server} = await openTurnSheet({});
-  server.respond('GET /history', ({params}) =>
-    params.limit > 100 ? buildHistory(3, false) : buildHistory(2, true),
-  );
-  await press(/Full history/);
-
-  await press('Show earlier');
-
-  expect(screen.getAllByTestId('history-row')).toHaveLength(3);
-  expect(screen.queryByText('Show earlier')).toBeNull();
-});

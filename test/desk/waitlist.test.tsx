@@ -3,11 +3,12 @@ import {
   buildAccount,
   buildBoard,
   buildEntry,
+  buildOffDutyRecord,
   buildTurn,
   getInstant,
 } from '../support/builders';
 import {advanceTime, press, typeText} from '../support/renderApp';
-import {buildCustomer, buildOffDutyRecord, KIM, renderDesk} from './support';
+import {buildCustomer, KIM, renderDesk} from './support';
 
 const REQUEST_FOR_KIM = {
   source: 'customer_request',

@@ -3,7 +3,7 @@ import {proposeColor} from '../../src/screens/manager/serviceDefaults';
 import {servicePalette} from '../../src/theme';
 import {buildService} from '../support/builders';
 import {press, typeText} from '../support/renderApp';
-import {getBodies, renderManageTab} from './support';
+import {renderManageTab} from './support';
 
 async function openServices(services = [buildService()]) {
   const app = await renderManageTab({board: {services}});
@@ -20,7 +20,7 @@ test("the starter set is added in one tap, in the manager's language", async () 
 
   await press('Thêm các dịch vụ này');
 
-  const [{services}] = getBodies(server, 'POST /services/batch');
+  const [{services}] = server.getRequestBodies('POST /services/batch');
   expect(services[0]).toEqual({
     name: 'Tay gel',
     colorHex: '#EC4899',
@@ -38,7 +38,7 @@ test('a new service gets an unused colour and the chosen duration and weight', a
   await press(/^½/, 'radio');
   await press('Save');
 
-  expect(getBodies(server, 'POST /services')).toMatchObject([
+  expect(server.getRequestBodies('POST /services')).toMatchObject([
     {
       name: 'Polish Change',
       colorHex: '#DC2626',
@@ -78,7 +78,9 @@ test('archiving is confirmed by name and acknowledged', async () => {
   expect(screen.getByText('Archive Gel Manicure?')).toBeOnTheScreen();
   await press('Archive service');
 
-  expect(getBodies(server, 'PATCH /services/gel')).toEqual([{archived: true}]);
+  expect(server.getRequestBodies('PATCH /services/gel')).toEqual([
+    {archived: true},
+  ]);
   expect(screen.getByText('Gel Manicure archived')).toBeOnTheScreen();
 });
 
@@ -91,7 +93,7 @@ test('saving after a failed archive does not archive', async () => {
   await press('Teal', 'radio');
   await press('Save');
 
-  expect(getBodies(server, 'PATCH /services/gel').at(-1)).toEqual({
+  expect(server.getRequestBodies('PATCH /services/gel').at(-1)).toEqual({
     colorHex: '#14B8A6',
   });
 });
@@ -108,7 +110,7 @@ test('a service whose name was taken is restored under a new name', async () => 
   typeText('Name', 'Gel Classic');
   await press('Restore service');
 
-  expect(getBodies(server, 'PATCH /services/gel').at(-1)).toEqual({
+  expect(server.getRequestBodies('PATCH /services/gel').at(-1)).toEqual({
     name: 'Gel Classic',
     archived: false,
   });

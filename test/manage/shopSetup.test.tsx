@@ -1,6 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
-import {buildManagerAccount} from '../support/builders';
+import {
+  buildAccountWithoutShop,
+  buildManagerAccount,
+} from '../support/builders';
 import {
   advanceTime,
   createServer,
@@ -8,9 +11,9 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
-import {getBodies, renderManageTab, TIME_ZONES} from './support';
+import {renderManageTab, TIME_ZONES} from './support';
 
-const {user, shop} = buildManagerAccount();
+const {shop} = buildManagerAccount();
 
 async function openShopSetup(options?) {
   const app = await renderManageTab(options);
@@ -20,7 +23,7 @@ async function openShopSetup(options?) {
 }
 
 async function fillInNewShop(phoneState?) {
-  const server = createServer({account: {user, membership: null, shop: null}});
+  const server = createServer({account: buildAccountWithoutShop()});
   server.respond('GET /time-zones', TIME_ZONES);
   const app = await renderApp({server, phoneState});
   await press(/Set up my own shop/);
@@ -39,7 +42,7 @@ test("a new shop has the default rules and the phone's time zone", async () => {
 
   await press('Create shop');
 
-  expect(getBodies(server, 'POST /shops')).toEqual([
+  expect(server.getRequestBodies('POST /shops')).toEqual([
     {
       displayName: 'Grace',
       name: 'Lotus Nails',
@@ -87,7 +90,7 @@ test('a screen reader adjusts the radius, and only that change is sent', async (
   );
   await press('Save shop');
 
-  expect(getBodies(server, 'PATCH /shop')).toEqual([{radiusM: 160}]);
+  expect(server.getRequestBodies('PATCH /shop')).toEqual([{radiusM: 160}]);
 });
 
 test('ambiguous coordinates are explained, kept and not sent', async () => {
@@ -98,7 +101,7 @@ test('ambiguous coordinates are explained, kept and not sent', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/only one number/);
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('33,7456');
-  expect(getBodies(server, 'PATCH /shop')).toEqual([]);
+  expect(server.getRequestBodies('PATCH /shop')).toEqual([]);
 });
 
 test('a longitude without its minus sign gets a warning', async () => {
@@ -171,7 +174,7 @@ test.each([
     typeText('Minutes', minutes);
     await press('Save shop');
 
-    expect(getBodies(server, 'PATCH /shop')).toEqual([{breakAfterMin}]);
+    expect(server.getRequestBodies('PATCH /shop')).toEqual([{breakAfterMin}]);
   },
 );
 

@@ -6,7 +6,7 @@ import {
   getInstant,
 } from '../support/builders';
 import {press, typeText} from '../support/renderApp';
-import {buildMember, getBodies, GRACE, renderManageTab} from './support';
+import {buildMember, GRACE, renderManageTab} from './support';
 
 const NO_PHONE = {userId: null, hasAccount: false, email: null};
 
@@ -71,7 +71,9 @@ test('switching to "No phone" ignores an invalid email', async () => {
   await press('No phone', 'radio');
   await press('Add to staff');
 
-  expect(getBodies(server, 'POST /staff')).toEqual([{displayName: 'Bich'}]);
+  expect(server.getRequestBodies('POST /staff')).toEqual([
+    {displayName: 'Bich'},
+  ]);
 });
 
 test('a technician with no phone is invited later', async () => {
@@ -85,7 +87,7 @@ test('a technician with no phone is invited later', async () => {
   typeText('Email', 'mai@example.com');
   await press('Get invite code');
 
-  expect(getBodies(server, 'POST /staff/mai/invite-code')).toEqual([
+  expect(server.getRequestBodies('POST /staff/mai/invite-code')).toEqual([
     {email: 'mai@example.com'},
   ]);
   expect(screen.getByLabelText('K 7 M 4 Q X')).toBeOnTheScreen();
@@ -119,10 +121,10 @@ test.each([
 
     await press(new RegExp(`^${label}`));
     expect(screen.getByText(/Mai Nguyễn.*\?$/)).toBeOnTheScreen();
-    expect(getBodies(server, 'PATCH /staff/mai')).toEqual([]);
+    expect(server.getRequestBodies('PATCH /staff/mai')).toEqual([]);
     await press(label);
 
-    expect(getBodies(server, 'PATCH /staff/mai')).toEqual([expectedBody]);
+    expect(server.getRequestBodies('PATCH /staff/mai')).toEqual([expectedBody]);
   },
 );
 
@@ -180,7 +182,7 @@ test('renaming sends the new name', async () => {
   typeText('Name', 'Mai N.');
   await press('Save');
 
-  expect(getBodies(server, 'PATCH /staff/mai')).toEqual([
+  expect(server.getRequestBodies('PATCH /staff/mai')).toEqual([
     {displayName: 'Mai N.'},
   ]);
 });
@@ -200,7 +202,7 @@ test('unticking a skill excludes it and keeps the exclusion of an archived servi
   await press('Gel Manicure', 'checkbox');
   await press('Save');
 
-  expect(getBodies(server, 'PATCH /staff/mai')).toEqual([
+  expect(server.getRequestBodies('PATCH /staff/mai')).toEqual([
     {excludedServiceIds: ['gel', 'wax']},
   ]);
 });

@@ -1,14 +1,14 @@
 import {
   buildAccount,
   buildBoard,
-  buildEntry,
   buildManagerAccount,
+  buildOffDutyRecord,
 } from '../support/builders';
 import {createServer, press, renderApp} from '../support/renderApp';
 
 export const GRACE = buildManagerAccount().membership;
 
-export const GRACE_RECORD = buildEntry({
+export const GRACE_RECORD = buildOffDutyRecord({
   membershipId: GRACE.id,
   displayName: GRACE.displayName,
 });
@@ -60,8 +60,4 @@ export async function renderManageTab({
   const app = await renderApp({server, ...options});
   await press(/Manage|Quản lý/, 'tab');
   return app;
-}
-
-export function getBodies(server, route) {
-  return server.getRequests(route).map(request => request.body);
 }

@@ -3,23 +3,23 @@ import {
   buildAccount,
   buildBoard,
   buildBusyBoard,
+  buildClockedInBoard,
   getInstant,
 } from '../support/builders';
 import {renderApp} from '../support/renderApp';
-import {buildShiftBoard} from './pushes';
 
 function renderOnAndroid(board) {
   return renderApp({board, phoneState: {platform: 'android'}});
 }
 
 test.each([
-  ["You're next", buildShiftBoard()],
-  ['2 ahead of you', buildShiftBoard({position: 3})],
+  ["You're next", buildClockedInBoard()],
+  ['2 ahead of you', buildClockedInBoard({position: 3})],
   ["It's your turn", buildBusyBoard()],
   ['With a customer', buildBusyBoard({status: 'in_progress'})],
   [
     expect.stringMatching(/^On break until 2:53\sPM$/),
-    buildShiftBoard({
+    buildClockedInBoard({
       status: 'on_break',
       openBreak: {startAt: getInstant(-18), scheduledEndAt: getInstant(12)},
     }),
@@ -37,7 +37,7 @@ test('the service is not started from the background, but on return', async () =
   const {phone, sendBoard} = await renderOnAndroid(buildBoard());
   await setAppState('background');
 
-  await sendBoard(buildShiftBoard({}, 2));
+  await sendBoard(buildClockedInBoard({}, 2));
   expect(phone.state.backgroundConnection).toBeNull();
 
   await setAppState('active');
@@ -45,16 +45,16 @@ test('the service is not started from the background, but on return', async () =
 });
 
 test('a running service is updated from the background', async () => {
-  const {phone, sendBoard} = await renderOnAndroid(buildShiftBoard());
+  const {phone, sendBoard} = await renderOnAndroid(buildClockedInBoard());
   await setAppState('background');
 
-  await sendBoard(buildShiftBoard({position: 2}, 2));
+  await sendBoard(buildClockedInBoard({position: 2}, 2));
 
   expect(phone.state.backgroundConnection.title).toBe('1 ahead of you');
 });
 
 test('the service shows no outdated position while offline', async () => {
-  const {phone, setOnline} = await renderOnAndroid(buildShiftBoard());
+  const {phone, setOnline} = await renderOnAndroid(buildClockedInBoard());
 
   await setOnline(false);
 
@@ -62,7 +62,7 @@ test('the service shows no outdated position while offline', async () => {
 });
 
 test('the service stops at clock-out', async () => {
-  const {phone, sendBoard} = await renderOnAndroid(buildShiftBoard());
+  const {phone, sendBoard} = await renderOnAndroid(buildClockedInBoard());
 
   await sendBoard(buildBoard({version: 2}));
 
@@ -70,7 +70,9 @@ test('the service stops at clock-out', async () => {
 });
 
 test('the service stops when the shop becomes inactive', async () => {
-  const {phone, server, sendMessage} = await renderOnAndroid(buildShiftBoard());
+  const {phone, server, sendMessage} = await renderOnAndroid(
+    buildClockedInBoard(),
+  );
   server.respond('GET /me', buildAccount({shop: {active: false}}));
 
   await sendMessage({type: 'account.changed'});

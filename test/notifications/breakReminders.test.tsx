@@ -2,10 +2,11 @@ import {
   buildAccount,
   buildBoard,
   buildBusyBoard,
+  buildClockedInBoard,
   getInstant,
 } from '../support/builders';
+import {buildPush} from '../support/pushes';
 import {renderApp} from '../support/renderApp';
-import {buildPush, buildShiftBoard} from './pushes';
 
 const ON_BREAK = {
   status: 'on_break',
@@ -25,7 +26,7 @@ function getSchedule(phone) {
 }
 
 test("the automatic break is scheduled by the server's clock", async () => {
-  const {phone} = await renderApp({board: buildShiftBoard()});
+  const {phone} = await renderApp({board: buildClockedInBoard()});
 
   expect(getSchedule(phone)).toEqual([
     ['Time for your break', 240],
@@ -34,9 +35,9 @@ test("the automatic break is scheduled by the server's clock", async () => {
 });
 
 test('during a break only its end is scheduled', async () => {
-  const {phone, sendBoard} = await renderApp({board: buildShiftBoard()});
+  const {phone, sendBoard} = await renderApp({board: buildClockedInBoard()});
 
-  await sendBoard(buildShiftBoard(ON_BREAK, 2));
+  await sendBoard(buildClockedInBoard(ON_BREAK, 2));
 
   expect(getSchedule(phone)).toEqual([['Your break is over', 12]]);
 });
@@ -45,7 +46,7 @@ test.each([
   ['a turn', buildBusyBoard()],
   ['a clock-out', buildBoard({version: 2})],
 ])('%s cancels the reminders', async (_, board) => {
-  const {phone, sendBoard} = await renderApp({board: buildShiftBoard()});
+  const {phone, sendBoard} = await renderApp({board: buildClockedInBoard()});
 
   await sendBoard(board);
 
@@ -54,7 +55,7 @@ test.each([
 
 test("a reminder is later than the server's deadline, so the push can cancel it", async () => {
   const {phone, sendMessage} = await renderApp({
-    board: buildShiftBoard(ON_BREAK),
+    board: buildClockedInBoard(ON_BREAK),
   });
   const [{delayMs}] = phone.state.scheduledNotifications;
 
@@ -68,7 +69,7 @@ test("a reminder is later than the server's deadline, so the push can cancel it"
 test('no start is predicted in a shop that limits simultaneous breaks', async () => {
   const {phone} = await renderApp({
     account: buildAccount({shop: {maxConcurrentAutoBreaks: 1}}),
-    board: buildShiftBoard(),
+    board: buildClockedInBoard(),
   });
 
   expect(getSchedule(phone)).toEqual([]);
@@ -76,7 +77,7 @@ test('no start is predicted in a shop that limits simultaneous breaks', async ()
 
 test('Android schedules nothing, because its connection stays open', async () => {
   const {phone} = await renderApp({
-    board: buildShiftBoard(),
+    board: buildClockedInBoard(),
     phoneState: {platform: 'android'},
   });
 

@@ -1,19 +1,22 @@
 import {act} from '@testing-library/react-native';
 import {setAppState} from '../support/appState';
-import {buildBoard, buildBusyBoard} from '../support/builders';
-import {advanceTime, createServer, renderApp} from '../support/renderApp';
+import {
+  buildBoard,
+  buildBusyBoard,
+  buildClockedInBoard,
+} from '../support/builders';
 import {
   ASSIGNED_PAYLOAD,
   buildPush,
-  buildShiftBoard,
   CANCELLED_PAYLOAD,
   recordNotifications,
-} from './pushes';
+} from '../support/pushes';
+import {advanceTime, createServer, renderApp} from '../support/renderApp';
 
 const ASSIGNED_TEXT = {title: "It's your turn", body: 'Gel Manicure · Jessica'};
 
 function renderClockedIn(phoneState?) {
-  return renderApp({board: buildShiftBoard(), phoneState});
+  return renderApp({board: buildClockedInBoard(), phoneState});
 }
 
 describe('device registration', () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {buildClockedInBoard} from '../support/builders';
 import {advanceTime, press, renderApp} from '../support/renderApp';
-import {buildShiftBoard} from './pushes';
 
 const phoneState = {notificationPermission: 'undetermined'};
 
@@ -13,13 +13,13 @@ test('the permission is explained after clock-in, not before', async () => {
   const {sendBoard} = await renderApp({phoneState});
   expect(await queryPrompt()).toBeNull();
 
-  await sendBoard(buildShiftBoard({}, 2));
+  await sendBoard(buildClockedInBoard({}, 2));
 
   expect(await queryPrompt()).toBeOnTheScreen();
 });
 
 test('accepting requests the permission and schedules the break reminders', async () => {
-  const {phone} = await renderApp({board: buildShiftBoard(), phoneState});
+  const {phone} = await renderApp({board: buildClockedInBoard(), phoneState});
 
   await press('Turn on notifications');
 
@@ -28,8 +28,8 @@ test('accepting requests the permission and schedules the break reminders', asyn
   expect(await queryPrompt()).toBeNull();
 });
 
-test('"Not now" keeps the OS prompt unused and holds across a restart', async () => {
-  const board = buildShiftBoard();
+test('"Not now" keeps the OS prompt unused and persists across a restart', async () => {
+  const board = buildClockedInBoard();
   const {phone, storage} = await renderApp({board, phoneState});
 
   await press('Not now');
@@ -42,7 +42,7 @@ test('"Not now" keeps the OS prompt unused and holds across a restart', async ()
 
 test('a refused permission is not requested again', async () => {
   await renderApp({
-    board: buildShiftBoard(),
+    board: buildClockedInBoard(),
     phoneState: {notificationPermission: 'denied'},
   });
 

@@ -1,12 +1,16 @@
 import {screen} from '@testing-library/react-native';
-import {buildBusyBoard, buildTurn} from '../support/builders';
+import {
+  buildBusyBoard,
+  buildClockedInBoard,
+  buildTurn,
+} from '../support/builders';
+import {ASSIGNED_PAYLOAD} from '../support/pushes';
 import {
   advanceTime,
   createServer,
   press,
   renderApp,
 } from '../support/renderApp';
-import {ASSIGNED_PAYLOAD, buildShiftBoard} from './pushes';
 
 const BREAK_PAYLOAD = {type: 'break.started', kind: 'auto', lengthMin: 30};
 
@@ -21,7 +25,7 @@ test('a tap that started the app opens My Turn', async () => {
 });
 
 test('a tap on a turn that was cancelled meanwhile says so', async () => {
-  const server = createServer({board: buildShiftBoard()});
+  const server = createServer({board: buildClockedInBoard()});
   server.respond('GET /turns/turn', buildTurn({status: 'cancelled'}));
   const {updatePhone} = await renderApp({server});
 
@@ -33,7 +37,7 @@ test('a tap on a turn that was cancelled meanwhile says so', async () => {
 
 test('a tap on a break that started the app opens Clock', async () => {
   await renderApp({
-    board: buildShiftBoard(),
+    board: buildClockedInBoard(),
     phoneState: {tappedNotification: BREAK_PAYLOAD},
   });
 
@@ -43,7 +47,7 @@ test('a tap on a break that started the app opens Clock', async () => {
 test.each(['rotation.next', 'break.ended'])(
   'a tap on %s opens the Board from any screen',
   async type => {
-    const {updatePhone} = await renderApp({board: buildShiftBoard()});
+    const {updatePhone} = await renderApp({board: buildClockedInBoard()});
     await press('Settings', 'tab');
     await press('Change password');
 

@@ -1,8 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import appConfig from '../../app.json';
-import {buildShiftBoard} from '../notifications/pushes';
 import {setAppState} from '../support/appState';
-import {buildBoard} from '../support/builders';
+import {buildBoard, buildClockedInBoard} from '../support/builders';
 import {advanceTime, press, renderApp} from '../support/renderApp';
 
 async function openSettings(options?) {
@@ -63,7 +62,7 @@ test.each([
   'by default a clocked-in %s phone has the keep-awake tags %j',
   async (platform, tags) => {
     const {phone} = await renderApp({
-      board: buildShiftBoard(),
+      board: buildClockedInBoard(),
       phoneState: {platform},
     });
 
@@ -72,15 +71,15 @@ test.each([
 );
 
 test('the screen can sleep after clock-out', async () => {
-  const {phone, sendBoard} = await renderApp({board: buildShiftBoard()});
+  const {phone, sendBoard} = await renderApp({board: buildClockedInBoard()});
 
   await sendBoard(buildBoard({version: 2}));
 
   expect(phone.state.keepAwakeTags).toEqual([]);
 });
 
-test('the keep-awake choice holds across a restart', async () => {
-  const board = buildShiftBoard();
+test('the keep-awake choice persists across a restart', async () => {
+  const board = buildClockedInBoard();
   const {storage} = await openSettings({board});
 
   fireEvent(

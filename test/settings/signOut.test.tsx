@@ -1,10 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {
-  ASSIGNED_PAYLOAD,
-  buildPush,
-  buildShiftBoard,
-} from '../notifications/pushes';
-import {buildBusyBoard} from '../support/builders';
+import {buildBusyBoard, buildClockedInBoard} from '../support/builders';
+import {ASSIGNED_PAYLOAD, buildPush} from '../support/pushes';
 import {
   advanceTime,
   createServer,
@@ -14,7 +10,7 @@ import {
 } from '../support/renderApp';
 
 async function renderClockedIn(phoneState?) {
-  const server = createServer({board: buildShiftBoard()});
+  const server = createServer({board: buildClockedInBoard()});
   server.respond('POST /auth/logout', '', 204);
   return renderApp({server, phoneState});
 }
@@ -71,7 +67,7 @@ test('signing out works without a connection', async () => {
 });
 
 test.each(['ios', 'android'])(
-  'signing out on %s ends everything that the app asked of the OS',
+  'signing out on %s clears the notifications, the service and the keep-awake tags',
   async platform => {
     const {phone, sendMessage} = await renderClockedIn({platform});
     await sendMessage(buildPush({type: 'rotation.next'}));
@@ -123,7 +119,7 @@ test("an earlier session's 401 does not end the next session", async () => {
     401,
   );
   await sendMessage(buildPush(ASSIGNED_PAYLOAD));
-  server.respond('GET /board', buildShiftBoard());
+  server.respond('GET /board', buildClockedInBoard());
   await signOut();
   await signIn(server);
 

@@ -53,10 +53,15 @@ export function buildAccount({membership = {}, shop = {}} = {}): Account {
   };
 }
 
-export function buildManagerAccount(): Account {
+export function buildManagerAccount(shop = {}): Account {
   return buildAccount({
     membership: {id: 'grace', displayName: 'Grace Tran', role: 'manager'},
+    shop,
   });
+}
+
+export function buildAccountWithoutShop(): Account {
+  return {...buildAccount(), membership: null, shop: null};
 }
 
 export function buildService(values = {}): BoardService {
@@ -145,4 +150,24 @@ export function buildBusyBoard(turnValues = {}, values = {}): Board {
     activeTurns: [buildTurn(turnValues)],
     ...values,
   });
+}
+
+/** A board on which the signed-in technician is clocked in. */
+export function buildClockedInBoard(entryValues = {}, version = 1) {
+  return buildBoard({version, rotation: [buildEntry(entryValues)]});
+}
+
+export function buildOffDutyRecord(values = {}) {
+  return {
+    membershipId: 'amy',
+    displayName: 'Amy Le',
+    turnsToday: 0,
+    turnCredit: 0,
+    lastTurnEndedAt: null,
+    finishedTurns: [],
+    adjustments: [],
+    excludedServiceIds: [],
+    isReassignable: true,
+    ...values,
+  };
 }

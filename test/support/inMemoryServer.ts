@@ -37,6 +37,10 @@ export class InMemoryServer {
     return this.requests.filter(request => request.route === route);
   }
 
+  getRequestBodies(route) {
+    return this.getRequests(route).map(request => request.body);
+  }
+
   get currentSocket() {
     return this.sockets.at(-1);
   }

@@ -1,17 +1,14 @@
-import {screen, within} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildBoard} from '../support/builders';
 import {press, typeText} from '../support/renderApp';
 import {
-  buildBreak,
-  buildPreview,
-  buildShift,
-  openTimesheets,
-  pickValue,
-  toInstant,
-} from './support';
-
-const SAVE_ROUTE = 'PUT /shifts/shift';
-const PREVIEW_ROUTE = 'POST /shifts/preview';
+  getField,
+  openEditor,
+  PREVIEW_ROUTE,
+  SAVE_ROUTE,
+  saveCorrection,
+} from './editorSupport';
+import {buildPreview, buildFridayShift, pickValue, toInstant} from './support';
 
 /** Both times are 1:30 AM in New York, before and after the clocks go back. */
 const DST_TIMES = {
@@ -20,38 +17,13 @@ const DST_TIMES = {
 };
 const DST_OPTIONS = {
   timeZone: 'America/New_York',
-  shift: buildShift({
+  shift: buildFridayShift({
     ...DST_TIMES,
     date: '2026-11-01',
     breaks: [],
     workedMin: 60,
   }),
 };
-
-async function openEditor(options) {
-  const app = await openTimesheets(options);
-  await press(/Mai Nguyễn/);
-  await press(/worked/);
-  return app;
-}
-
-async function openNewShift() {
-  const app = await openTimesheets();
-  await press(/Mai Nguyễn/);
-  await press('Add a missed shift');
-  return app;
-}
-
-/** Returns the body of the last save request. */
-async function saveCorrection(server) {
-  typeText('Reason', 'Checked with Mai');
-  await press('Save correction');
-  return server.getRequests(SAVE_ROUTE).at(-1).body;
-}
-
-function getField(label) {
-  return within(screen.getByTestId(label));
-}
 
 test('untouched times in a repeated hour are sent unchanged', async () => {
   const {server} = await openEditor(DST_OPTIONS);
@@ -193,7 +165,7 @@ test('an overlap that only the save finds is shown until the next edit', async (
 
 test('SHIFT_CHANGED keeps the edits and applies them to the new revision', async () => {
   const {server} = await openEditor();
-  const changedShift = buildShift({
+  const changedShift = buildFridayShift({
     revision: 'second',
     clockOutAt: toInstant('18:00'),
   });
@@ -216,61 +188,11 @@ test('SHIFT_CHANGED keeps the edits and applies them to the new revision', async
 test('a change that arrives during an edit is reported', async () => {
   const {server, sendBoard} = await openEditor();
   await pickValue('Clock-in: time', '08:45');
-  server.respond('GET /shifts/shift', buildShift({revision: 'second'}));
+  server.respond('GET /shifts/shift', buildFridayShift({revision: 'second'}));
 
   await sendBoard(buildBoard({version: 2}));
 
   expect(screen.getByText(/This shift just changed/)).toBeOnTheScreen();
-});
-
-test('closing a forgotten shift uses its date and hides the later automatic breaks', async () => {
-  const nightBreak = buildBreak({
-    id: 'night',
-    startAt: toInstant('19:30'),
-    endAt: toInstant('20:00'),
-  });
-  const {server} = await openEditor({
-    shift: buildShift({clockOutAt: null, breaks: [buildBreak(), nightBreak]}),
-  });
-  server.respond(PREVIEW_ROUTE, buildPreview({droppedBreakIds: ['night']}));
-
-  await pickValue('Clock-out: time', '17:30');
-
-  expect(screen.queryByText('Break 2')).toBeNull();
-  expect(
-    screen.getByText(/1 automatic break after the clock-out/),
-  ).toBeOnTheScreen();
-  expect((await saveCorrection(server)).clockOutAt).toBe(toInstant('17:30'));
-});
-
-test('a break that the clock-out removes stays hidden while another is added', async () => {
-  const {server} = await openEditor({shift: buildShift({clockOutAt: null})});
-  server.respond(PREVIEW_ROUTE, buildPreview({droppedBreakIds: ['lunch']}));
-  await pickValue('Clock-out: time', '13:00');
-
-  await press('Add a break');
-
-  expect(screen.queryByText('Started automatically')).toBeNull();
-  expect(getField('Start of break 1').getByText('Set time')).toBeOnTheScreen();
-});
-
-test('closing a shift during an active turn says what to do', async () => {
-  const {server} = await openEditor({shift: buildShift({clockOutAt: null})});
-  server.respondWithError(SAVE_ROUTE, 409, 'FINISH_TURN_FIRST');
-  await pickValue('Clock-out: time', '17:30');
-
-  await saveCorrection(server);
-
-  expect(screen.getByText(/cancel it on the Board first/)).toBeOnTheScreen();
-});
-
-test('a picked clock-out of an open shift can be withdrawn', async () => {
-  const {server} = await openEditor({shift: buildShift({clockOutAt: null})});
-  await pickValue('Clock-out: time', '17:30');
-
-  await press('Keep the shift open');
-
-  expect((await saveCorrection(server)).clockOutAt).toBeNull();
 });
 
 test('a save without a connection keeps the form', async () => {
@@ -292,35 +214,4 @@ test('going back after an edit asks first', async () => {
   await press('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-});
-
-test('a missed shift is not sent without its clock-out', async () => {
-  const {server} = await openNewShift();
-  await pickValue('Clock-in: time', '09:00');
-  typeText('Reason', 'Phone was dead');
-
-  await press('Add shift');
-
-  expect(
-    getField('Clock-out').getByText('Set a time to continue.'),
-  ).toBeOnTheScreen();
-  expect(server.getRequests('POST /shifts')).toEqual([]);
-});
-
-test("a missed shift's clock-out starts on the date of its clock-in", async () => {
-  const {server} = await openNewShift();
-  await pickValue('Clock-in: date', '2027-01-05');
-  await pickValue('Clock-in: time', '09:00');
-  await pickValue('Clock-out: time', '17:00');
-  typeText('Reason', 'Phone was dead');
-
-  await press('Add shift');
-
-  expect(server.getRequests('POST /shifts')[0].body).toEqual({
-    membershipId: 'mai',
-    clockInAt: toInstant('09:00', '2027-01-05'),
-    clockOutAt: toInstant('17:00', '2027-01-05'),
-    breaks: [],
-    reason: 'Phone was dead',
-  });
 });

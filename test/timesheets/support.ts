@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildAccount, buildBoard, NOW} from '../support/builders';
+import {buildBoard, buildManagerAccount, NOW} from '../support/builders';
 import {
   advanceTime,
   createServer,
@@ -12,7 +12,7 @@ export function toInstant(time, date = '2027-01-08') {
   return new Date(`${date}T${time}-08:00`).toISOString();
 }
 
-export function buildBreak(values = {}) {
+export function buildLunchBreak(values = {}) {
   return {
     id: 'lunch',
     kind: 'auto',
@@ -23,7 +23,7 @@ export function buildBreak(values = {}) {
 }
 
 /** Mai's shift of Friday, 09:00:20 to 17:00:45. */
-export function buildShift(values = {}) {
+export function buildFridayShift(values = {}) {
   return {
     id: 'shift',
     membershipId: 'mai',
@@ -31,7 +31,7 @@ export function buildShift(values = {}) {
     date: '2027-01-08',
     clockInAt: toInstant('09:00:20'),
     clockOutAt: toInstant('17:00:45'),
-    breaks: [buildBreak()],
+    breaks: [buildLunchBreak()],
     workedMin: 450,
     breakMin: 30,
     turnCount: 5,
@@ -55,15 +55,12 @@ export function buildPreview(values = {}) {
 
 /** Scripts a shop whose only shift is `shift`, and opens Timesheets as its manager. */
 export async function openTimesheets({
-  shift = buildShift(),
+  shift = buildFridayShift(),
   timeZone = 'America/Los_Angeles',
   prepareServer,
   phoneState,
 } = {}) {
-  const account = buildAccount({
-    membership: {id: 'grace', displayName: 'Grace Tran', role: 'manager'},
-    shop: {timeZone},
-  });
+  const account = buildManagerAccount({timeZone});
   const server = createServer({account, board: buildBoard()});
   const {membershipId, displayName, date, workedMin, breakMin, turnCount} =
     shift;

@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {getWeek} from '../../src/screens/timesheets/dateRange';
 import {buildBoard} from '../support/builders';
 import {press} from '../support/renderApp';
-import {buildShift, openTimesheets, pickValue, toInstant} from './support';
+import {
+  buildFridayShift,
+  openTimesheets,
+  pickValue,
+  toInstant,
+} from './support';
 
 function getLastRange(server) {
   return server.getRequests('GET /timesheets').at(-1).params;
@@ -116,7 +121,7 @@ test('a failure of the share sheet is reported', async () => {
 });
 
 test("a technician's timesheet shows a correction's author, reason and original time", async () => {
-  const after = buildShift();
+  const after = buildFridayShift();
   const correction = {
     id: 'correction',
     correctedByName: 'Grace Tran',
@@ -125,7 +130,7 @@ test("a technician's timesheet shows a correction's author, reason and original 
     before: {...after, clockInAt: toInstant('09:15'), workedMin: 435},
     after,
   };
-  await openTimesheets({shift: buildShift({corrections: [correction]})});
+  await openTimesheets({shift: buildFridayShift({corrections: [correction]})});
 
   await press(/Mai Nguyễn/);
 

@@ -1,7 +1,7 @@
-import {createI18n} from '../src/i18n';
-import {createFormatters, formatCredit} from '../src/i18n/formatters';
-import {findSupportedLanguage} from '../src/i18n/languages';
-import {countCharacters} from '../src/utils/text';
+import {createI18n} from '../../src/i18n';
+import {createFormatters, formatCredit} from '../../src/i18n/formatters';
+import {findSupportedLanguage} from '../../src/i18n/languages';
+import {countCharacters} from '../../src/utils/text';
 
 const formatters = createFormatters(createI18n('en').t, 'America/Los_Angeles');
 

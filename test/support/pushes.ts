@@ -1,5 +1,3 @@
-import {buildBoard, buildEntry} from '../support/builders';
-
 export const ASSIGNED_PAYLOAD = {
   type: 'turn.assigned',
   turnId: 'turn',
@@ -11,11 +9,6 @@ export const CANCELLED_PAYLOAD = {...ASSIGNED_PAYLOAD, type: 'turn.cancelled'};
 
 export function buildPush(payload) {
   return {type: 'push', payload};
-}
-
-/** A board on which the signed-in technician is clocked in. */
-export function buildShiftBoard(entryValues = {}, version = 1) {
-  return buildBoard({version, rotation: [buildEntry(entryValues)]});
 }
 
 /** Returns a set that receives every notification raised from now on, including those replaced later. */

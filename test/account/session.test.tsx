@@ -6,7 +6,7 @@ import {
   press,
   renderApp,
   typeText,
-} from './support/renderApp';
+} from '../support/renderApp';
 
 test('signing in stores the token in secure storage only', async () => {
   const {server, storage} = await renderApp({
