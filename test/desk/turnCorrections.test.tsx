@@ -82,6 +82,15 @@ test('a finished turn is not offered to someone who has not worked today', async
   expect(screen.getByRole('radio')).toHaveTextContent(/Amy Le/);
 });
 
+test('the list for a finished turn says when no one else has worked today', async () => {
+  await openTurnSheet({rotation: [buildEntry(ONE_TURN)]});
+
+  await press(/^Gel Manicure/);
+  await press('Reassign');
+
+  expect(screen.getByText('No one else has worked today.')).toBeOnTheScreen();
+});
+
 test('a reassignment that is refused with NOT_CLOCKED_IN names the technician', async () => {
   const {server} = await openTurnSheet({
     rotation: [buildEntry(ONE_TURN)],

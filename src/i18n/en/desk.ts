@@ -213,7 +213,8 @@ export default {
     },
   },
   picker: {
-    nobody: 'No one else is free right now.',
+    nobodyWorked: 'No one else has worked today.',
+    nobodyFree: 'No one else is free right now.',
   },
   adjust: {
     title: 'Adjust count',

@@ -216,7 +216,8 @@ export default {
     },
   },
   picker: {
-    nobody: 'Nadie más está libre ahora.',
+    nobodyWorked: 'Nadie más ha trabajado hoy.',
+    nobodyFree: 'Nadie más está libre ahora.',
   },
   adjust: {
     title: 'Ajustar conteo',

@@ -212,7 +212,8 @@ export default {
     },
   },
   picker: {
-    nobody: 'Hiện không còn ai rảnh.',
+    nobodyWorked: 'Hôm nay chưa có ai khác vào ca.',
+    nobodyFree: 'Hiện không còn ai rảnh.',
   },
   adjust: {
     title: 'Chỉnh số tua',

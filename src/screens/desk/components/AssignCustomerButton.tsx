@@ -48,6 +48,7 @@ const AssignCustomerButton = ({customer, onAssigned}: Props) => {
         isVisible={isPickerVisible}
         title={t('assign.title')}
         candidates={rotation.filter(isAvailable)}
+        emptyMessage={t('desk.picker.nobodyFree')}
         serviceId={customer.serviceId}
         getConfirmLabel={name => t('assign.submit', {name})}
         getNote={getNote}

@@ -23,6 +23,8 @@ interface Props {
   isVisible: boolean;
   title: string;
   candidates: Candidate[];
+  /** Shown instead of an empty list of `candidates`. */
+  emptyMessage: string;
   serviceId: string;
   getConfirmLabel: (name: string) => string;
   /** Describes the consequence of choosing `candidate`. */
@@ -36,6 +38,7 @@ const TechnicianPickerSheet = ({
   isVisible,
   title,
   candidates: liveCandidates,
+  emptyMessage,
   serviceId,
   getConfirmLabel,
   getNote,
@@ -116,11 +119,7 @@ const TechnicianPickerSheet = ({
         </>
       }>
       {candidates.length === 0 ? (
-        <Notice
-          tone="warning"
-          icon={Hourglass}
-          message={t('desk.picker.nobody')}
-        />
+        <Notice tone="warning" icon={Hourglass} message={emptyMessage} />
       ) : (
         <ListCard isMuted role="radiogroup" aria-label={t('assign.technician')}>
           {candidates.map(renderChoice)}

@@ -70,6 +70,9 @@ const ReassignSheet = ({
         name: previousName,
       })}
       candidates={board ? getReassignCandidates(board, turn) : []}
+      emptyMessage={t(
+        turn.endedAt ? 'desk.picker.nobodyWorked' : 'desk.picker.nobodyFree',
+      )}
       serviceId={turn.serviceId}
       getConfirmLabel={name => t('desk.correct.reassign.confirm', {name})}
       getNote={getNote}
