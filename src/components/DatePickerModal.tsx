@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {useDependencies} from '../utils/dependenciesContext';
 import PickerModal, {type PickerModalProps} from './PickerModal';
 
@@ -8,18 +7,11 @@ interface Props extends PickerModalProps {
 }
 
 /** Every date is a `YYYY-MM-DD` string. */
-const DatePickerModal = ({
-  title,
-  minimumDate,
-  maximumDate,
-  ...modalProps
-}: Props) => {
-  const {t} = useTranslation();
+const DatePickerModal = ({minimumDate, maximumDate, ...modalProps}: Props) => {
   const {DatePicker} = useDependencies().views;
   return (
     <PickerModal
       {...modalProps}
-      title={title ?? t('today.chooseDate')}
       renderPicker={pickerProps => (
         <DatePicker
           {...pickerProps}

@@ -8,14 +8,14 @@ import {ActionButton, ModalSheet} from './ui';
 export interface PickerModalProps {
   isVisible: boolean;
   /** The sheet's title. A dialog picker has none. */
-  title?: string;
+  title: string;
   value: string;
   /** Called once, when the user confirms a value. `onClose` follows. */
   onChange: (value: string) => void;
   onClose: () => void;
 }
 
-interface Props extends Required<PickerModalProps> {
+interface Props extends PickerModalProps {
   renderPicker: (pickerProps: {
     value: string;
     locale: string;

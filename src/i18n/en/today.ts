@@ -1,6 +1,5 @@
 export default {
   chooseDate: 'Choose a day',
-  chooseTime: 'Choose a time',
   yesterday: 'Yesterday',
   daysAgo: '{{days}} days ago',
   day: 'Day',

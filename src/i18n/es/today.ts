@@ -2,7 +2,6 @@ import type en from '../en/today';
 
 export default {
   chooseDate: 'Elige un día',
-  chooseTime: 'Elige una hora',
   yesterday: 'Ayer',
   daysAgo: 'Hace {{days}} días',
   day: 'Día',

@@ -2,7 +2,6 @@ import type en from '../en/today';
 
 export default {
   chooseDate: 'Chọn ngày',
-  chooseTime: 'Chọn giờ',
   yesterday: 'Hôm qua',
   daysAgo: '{{days}} ngày trước',
   day: 'Ngày',

@@ -7,7 +7,7 @@ export const selectAccount = (state: RootState) => state.session.account;
 export const selectShop = (state: RootState) =>
   state.session.account?.shop ?? null;
 
-export const selectMembership = (state: RootState) =>
+const selectMembership = (state: RootState) =>
   state.session.account?.membership ?? null;
 
 export const selectMembershipId = (state: RootState) =>

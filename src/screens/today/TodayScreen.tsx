@@ -63,6 +63,7 @@ const TodayScreen = () => {
       {day && (
         <DatePickerModal
           isVisible={isPickerVisible}
+          title={t('today.chooseDate')}
           value={day.date}
           minimumDate={day.firstDate}
           maximumDate={day.lastDate}
