@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildCustomer} from '../desk/support';
 import {
   buildBoard,
   buildEntry,
@@ -160,4 +161,34 @@ test('leaving with a typed note asks first', async () => {
   await press('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a retry that was edited after the first attempt succeeded says that the edit was not saved', async () => {
+  const {server} = await openAssignForm();
+  await press('Assign to Mai');
+  server.respond('POST /turns', buildTurn({customerLabel: ''}), 201);
+  typeText('Note (optional)', 'Allergic to acetone');
+
+  await press('Assign to Mai');
+
+  expect(screen.getByText(/^Your first try was saved/)).toBeOnTheScreen();
+});
+
+test('an unedited retry is confirmed as usual', async () => {
+  const {server} = await openAssignForm();
+  typeText('Customer (optional)', ' Jessica ');
+  await press('Assign to Mai');
+  server.respond('POST /turns', buildTurn(), 201);
+
+  await press('Assign to Mai');
+
+  expect(screen.getByText('Assigned to Mai')).toBeOnTheScreen();
+});
+
+test('the form says when a waiting customer is next for the proposed technician', async () => {
+  await openAssignForm({...board, waitlist: [buildCustomer()]});
+
+  expect(
+    screen.getByText('A waiting customer is next for Mai.'),
+  ).toBeOnTheScreen();
 });

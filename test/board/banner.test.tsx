@@ -32,7 +32,10 @@ test.each([
   ['clocked_in_earlier', 'Clocked in first'],
   ['moved_by_manager', 'Order set by the manager'],
 ])('the next technician sees the reason %s', async (reason, expectedText) => {
-  await renderRotation([{}, {...linh, ahead: [{reason, positions: [1]}]}]);
+  await renderRotation([
+    {lastTurnEndedAt: getInstant(-14)},
+    {...linh, ahead: [{reason, positions: [1]}]},
+  ]);
 
   expect(
     screen.getByText(`${expectedText} · free for 14 min`),
@@ -178,4 +181,13 @@ test('a shift from an earlier date is marked on its row', async () => {
   await renderRotation([{clockInDate: '2027-01-08'}]);
 
   expect(screen.getByText('Clocked in since Fri')).toBeOnTheScreen();
+});
+
+test('a late arrival who leads without a turn is not said to have had one', async () => {
+  await renderRotation([
+    {},
+    {...linh, ahead: [{reason: 'free_longer', positions: [1]}]},
+  ]);
+
+  expect(screen.getByText(/^No turn yet today/)).toBeOnTheScreen();
 });

@@ -129,3 +129,20 @@ test('the preview does not add an adjustment twice after a timeout', async () =>
 
   expect(screen.getByTestId('credit-preview')).toHaveTextContent(/Now2After2½/);
 });
+
+test('an invitee is activated and then clocked in', async () => {
+  const {server} = await renderDesk();
+  const {membership} = buildAccount({
+    membership: {id: 'amy', displayName: 'Amy Le', status: 'invited'},
+  });
+  server.respond('GET /staff', [membership]);
+  server.respond('PATCH /staff/amy', membership);
+  await press('Clock someone in');
+
+  await press('Clock Amy Le in');
+
+  expect(server.getRequests('PATCH /staff/amy')).toMatchObject([
+    {body: {status: 'active'}},
+  ]);
+  expect(server.getRequests(CLOCK_IN_ROUTE)).toHaveLength(1);
+});

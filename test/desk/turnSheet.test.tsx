@@ -69,3 +69,9 @@ test.each([
     expect(getSheetLayout({width, fontScale}, hasAside)).toEqual(expected);
   },
 );
+
+test('a shift from an earlier date is flagged on its row', async () => {
+  await openTurnSheet({rotation: [buildEntry({clockInDate: '2027-01-08'})]});
+
+  expect(screen.getByText('Clocked in since Fri')).toBeOnTheScreen();
+});

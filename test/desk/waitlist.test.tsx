@@ -203,3 +203,33 @@ test('a chosen technician who becomes busy cannot be confirmed', async () => {
     screen.getByRole('button', {name: 'Choose a technician'}),
   ).toBeDisabled();
 });
+
+test("an edit sends only the changed fields, so another manager's edit survives", async () => {
+  const {server} = await renderDesk({waitlist: [buildCustomer()]});
+  await press(/^Priya/);
+  typeText('Customer (optional)', 'Priya S');
+
+  await press('Save');
+
+  expect(server.getRequests('PATCH /waitlist/priya')[0].body).toEqual({
+    customerLabel: 'Priya S',
+  });
+});
+
+test('an open customer who leaves the list cannot be assigned', async () => {
+  const {sendBoard} = await renderDesk({waitlist: [buildCustomer()]});
+  await press(/^Priya/);
+
+  await sendBoard(buildBoard({version: 2, rotation: [buildEntry()]}));
+
+  expect(screen.getByRole('button', {name: 'Assign now'})).toBeDisabled();
+});
+
+test('Assign now preselects the proposed technician', async () => {
+  await renderDesk({waitlist: [buildCustomer()]});
+  await press(/^Priya/);
+
+  await press('Assign now');
+
+  expect(screen.getByRole('radio', {name: /Mai Nguyễn/})).toBeChecked();
+});

@@ -14,6 +14,7 @@ export default {
     "{{names}} doesn't do {{service}}, and keeps the same position.",
   passedOver_other: "{{names}} don't do {{service}}, and keep their positions.",
   noLongerAvailable: '{{name}} is no longer available.',
+  customerIsWaiting: 'A waiting customer is next for {{name}}.',
   nobodyFree: 'No one is free right now. Add the customer to the waiting list.',
   submit: 'Assign to {{name}}',
   addToWaitlist: 'Add to waiting list',

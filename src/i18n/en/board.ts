@@ -27,6 +27,7 @@ export default {
     whyHint: 'Explains your position',
   },
   lead: {
+    no_turn_yet: 'No turn yet today',
     only: 'Only one available',
     moved_by_manager: 'Order set by the manager',
     fewer_turns: 'Fewest turns today',

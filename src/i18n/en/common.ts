@@ -27,6 +27,8 @@ export default {
     services_one: '{{count}} other service',
     services_other: '{{count}} other services',
   },
+  firstAttemptSaved:
+    'Your first try was saved, without your later changes. Please check it.',
   staleData: "Couldn't update. This may be out of date.",
   offline: {
     title: 'No connection',

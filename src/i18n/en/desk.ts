@@ -173,6 +173,7 @@ export default {
     title: 'Clock someone in',
     label: 'Clock {{name}} in',
     action: 'Clock in',
+    notJoined: "Hasn't joined yet",
     withLocation:
       "For anyone without their phone. Your location confirms that you're at the shop.",
     withoutLocation:

@@ -192,6 +192,7 @@ export default {
       message: 'This person was removed. Their past turns and hours are kept.',
     },
     name: 'Name',
+    nameTaken: 'Someone is already called {{name}}. Add an initial.',
     nameHint: 'Shown on the Board and the turn sheet.',
     email: 'Email',
     emailHint:

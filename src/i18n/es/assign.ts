@@ -15,6 +15,7 @@ export default {
   passedOver_one: '{{names}} no hace {{service}} y conserva su posición.',
   passedOver_other: '{{names}} no hacen {{service}} y conservan su posición.',
   noLongerAvailable: '{{name}} ya no está disponible.',
+  customerIsWaiting: 'Hay un cliente en espera para {{name}}.',
   nobodyFree: 'Nadie está libre ahora. Agrega al cliente a la lista de espera.',
   submit: 'Asignar a {{name}}',
   addToWaitlist: 'Agregar a la lista de espera',

@@ -29,6 +29,7 @@ export default {
     whyHint: 'Explica tu posición',
   },
   lead: {
+    no_turn_yet: 'Aún sin turno hoy',
     only: 'Nadie más está disponible',
     moved_by_manager: 'Orden fijado por gerencia',
     fewer_turns: 'Menos turnos hoy',

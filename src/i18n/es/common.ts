@@ -29,6 +29,8 @@ export default {
     services_one: '{{count}} servicio más',
     services_other: '{{count}} servicios más',
   },
+  firstAttemptSaved:
+    'Se guardó tu primer intento, sin los cambios posteriores. Revísalo.',
   staleData: 'No se pudo actualizar. Puede estar desactualizado.',
   offline: {
     title: 'Sin conexión',

@@ -177,6 +177,7 @@ export default {
     title: 'Marcar la entrada de alguien',
     label: 'Marcar la entrada de {{name}}',
     action: 'Marcar',
+    notJoined: 'Aún no se ha unido',
     withLocation:
       'Para quien no tenga su teléfono. Tu ubicación confirma que estás en el salón.',
     withoutLocation:

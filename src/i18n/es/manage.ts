@@ -192,6 +192,7 @@ export default {
       message: 'Se quitó a esta persona. Sus turnos y horas se conservan.',
     },
     name: 'Nombre',
+    nameTaken: 'Ya hay alguien que se llama {{name}}. Agrega una inicial.',
     nameHint: 'Aparece en los turnos y en la hoja de turnos.',
     email: 'Correo',
     emailHint:

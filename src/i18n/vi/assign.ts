@@ -15,6 +15,7 @@ export default {
   passedOver_one: '{{names}} không làm {{service}} và vẫn giữ vị trí.',
   passedOver_other: '{{names}} không làm {{service}} và vẫn giữ vị trí.',
   noLongerAvailable: '{{name}} không còn rảnh nữa.',
+  customerIsWaiting: 'Có khách đang chờ tới lượt {{name}}.',
   nobodyFree: 'Hiện chưa ai rảnh. Hãy thêm khách vào danh sách chờ.',
   submit: 'Giao cho {{name}}',
   addToWaitlist: 'Thêm vào danh sách chờ',

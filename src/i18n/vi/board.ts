@@ -29,6 +29,7 @@ export default {
     whyHint: 'Giải thích vị trí của bạn',
   },
   lead: {
+    no_turn_yet: 'Hôm nay chưa có tua',
     only: 'Chỉ mình bạn đang rảnh',
     moved_by_manager: 'Quản lý đã xếp thứ tự',
     fewer_turns: 'Ít tua nhất hôm nay',

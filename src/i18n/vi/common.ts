@@ -29,6 +29,8 @@ export default {
     services_one: '{{count}} dịch vụ nữa',
     services_other: '{{count}} dịch vụ nữa',
   },
+  firstAttemptSaved:
+    'Lần bấm đầu đã được lưu, chưa có các thay đổi sau đó. Hãy kiểm tra lại.',
   staleData: 'Chưa cập nhật được. Thông tin có thể đã cũ.',
   offline: {
     title: 'Không có kết nối',

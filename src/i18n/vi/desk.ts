@@ -172,6 +172,7 @@ export default {
     title: 'Cho thợ vào ca',
     label: 'Cho {{name}} vào ca',
     action: 'Vào ca',
+    notJoined: 'Chưa tham gia',
     withLocation:
       'Dành cho thợ không có điện thoại. Vị trí của bạn xác nhận bạn đang ở tiệm.',
     withoutLocation:

@@ -194,6 +194,7 @@ export default {
         'Người này đã bị xóa khỏi tiệm. Các tua và giờ làm cũ vẫn được giữ.',
     },
     name: 'Tên',
+    nameTaken: 'Đã có người tên {{name}}. Hãy thêm họ hoặc chữ cái đầu.',
     nameHint: 'Hiện trên bảng tua và sổ tua.',
     email: 'Email',
     emailHint:

@@ -13,12 +13,11 @@ import {
   Notice,
   ScreenLayout,
   Stepper,
-  useShowToast,
 } from '../../components/ui';
 import {useBoardLookups} from '../../hooks/useBoardLookups';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {useIdempotencyKey} from '../../hooks/useIdempotencyKey';
+import {useIdempotentCreate} from '../../hooks/useIdempotentCreate';
 import {formatSignedCredit} from '../../i18n/formatters';
 import {selectTurnRecord} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
@@ -37,8 +36,7 @@ const AdjustCreditScreen = ({
   const {membershipId} = route.params;
   const {t} = useTranslation();
   const {formatTurns} = useFormatters();
-  const showToast = useShowToast();
-  const idempotencyKey = useIdempotencyKey();
+  const createRecord = useIdempotentCreate();
   const [adjustCredit] = useAdjustCreditMutation();
   const name = useBoardLookups().getShortName(membershipId);
   const record = useAppSelector(state => selectTurnRecord(state, membershipId));
@@ -58,22 +56,22 @@ const AdjustCreditScreen = ({
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
     send(adjustCreditRequest) {
       setSubmittedCredit(credit);
-      return adjustCredit({
-        id: membershipId,
-        'idempotency-key': idempotencyKey,
+      return createRecord(
         adjustCreditRequest,
-      }).unwrap();
+        headers =>
+          adjustCredit({
+            ...headers,
+            id: membershipId,
+            adjustCreditRequest,
+          }).unwrap(),
+        saved =>
+          t('desk.adjust.done', {
+            name,
+            amount: formatSignedCredit(saved.amount),
+          }),
+      );
     },
-    onSuccess(adjustment) {
-      showToast({
-        kind: 'success',
-        text: t('desk.adjust.done', {
-          name,
-          amount: formatSignedCredit(adjustment.amount),
-        }),
-      });
-      navigation.goBack();
-    },
+    onSuccess: () => navigation.goBack(),
   });
 
   return (

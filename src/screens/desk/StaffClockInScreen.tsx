@@ -2,7 +2,11 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {type Membership, useListStaffQuery} from '../../api/generatedApi';
+import {
+  type Membership,
+  useListStaffQuery,
+  useUpdateStaffMutation,
+} from '../../api/generatedApi';
 import QueryView from '../../components/QueryView';
 import {
   ActionButton,
@@ -15,6 +19,7 @@ import {
 } from '../../components/ui';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useRunAction} from '../../hooks/useRunAction';
 import {selectBoard} from '../../redux/board/selectors';
 import {selectMembershipId} from '../../redux/session/selectors';
 import {useAppSelector} from '../../redux/store';
@@ -31,6 +36,8 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
   const rotation = useAppSelector(selectBoard)?.rotation ?? [];
   const staffQuery = useLiveQuery(useListStaffQuery());
   const {clockIn, isFixRequired, problemProps} = useStaffClockIn();
+  const runAction = useRunAction();
+  const [updateStaff] = useUpdateStaffMutation();
   // A row stays after its clock-in, so a second tap cannot reach the next person's button.
   const [hiddenIds] = useState(() => [
     ownId,
@@ -46,14 +53,31 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
     }
   }, [hasFailed]);
 
-  function renderRow({id, displayName, hasAccount}: Membership) {
+  /** An invitee is activated first; her invite code stays valid. */
+  async function clockInMember({id, displayName, status}: Membership) {
+    const isActive =
+      status === 'active' ||
+      (await runAction(
+        updateStaff({id, updateStaffRequest: {status: 'active'}}),
+      ));
+    if (isActive) {
+      await clockIn(id, displayName);
+    }
+  }
+
+  function renderRow(member: Membership) {
+    const {id, displayName, hasAccount, inviteCode} = member;
     const entry = rotation.find(({membershipId}) => membershipId === id);
     return (
       <ListRow
         key={id}
         leading={!isNarrow && <Avatar name={displayName} />}
         title={displayName}
-        detail={hasAccount ? undefined : t('manage.staff.noPhone')}
+        detail={
+          hasAccount
+            ? undefined
+            : t(inviteCode ? 'desk.clockIn.notJoined' : 'manage.staff.noPhone')
+        }
         trailing={
           entry ? (
             <RotationChip entry={entry} />
@@ -63,7 +87,7 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
               size="small"
               label={t('desk.clockIn.action')}
               accessibilityLabel={t('desk.clockIn.label', {name: displayName})}
-              onPress={() => clockIn(id)}
+              onPress={() => clockInMember(member)}
             />
           )
         }
@@ -73,7 +97,9 @@ const StaffClockInScreen = ({navigation}: ScreenProps<'StaffClockIn'>) => {
 
   function renderStaff(staff: Membership[]) {
     const members = staff
-      .filter(({id, status}) => status === 'active' && !hiddenIds.includes(id))
+      .filter(
+        ({id, status}) => status !== 'inactive' && !hiddenIds.includes(id),
+      )
       .sort((a, b) => Number(a.hasAccount) - Number(b.hasAccount));
     const staffLink = (
       <ActionButton

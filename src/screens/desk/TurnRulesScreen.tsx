@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useUpdateShopMutation} from '../../api/generatedApi';
@@ -13,6 +14,7 @@ import {selectShop} from '../../redux/session/selectors';
 import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
+import {getChangedValues} from '../../utils/changedValues';
 import LiveHeader from '../shared/live/LiveHeader';
 import ServiceRulesSection from './components/ServiceRulesSection';
 import TurnRuleFields, {type TurnRuleValues} from './components/TurnRuleFields';
@@ -24,16 +26,18 @@ const TurnRulesScreen = ({navigation}: ScreenProps<'TurnRules'>) => {
   const shop = useAppSelector(selectShop);
   const [updateShop] = useUpdateShopMutation();
 
-  const form = useForm<TurnRuleValues>({
-    defaultValues: {
-      requestCountsAsTurn: shop?.requestCountsAsTurn,
-      appointmentCountsAsTurn: shop?.appointmentCountsAsTurn,
-      lateArrivalPolicy: shop?.lateArrivalPolicy,
-      maxConcurrentAutoBreaks: shop?.maxConcurrentAutoBreaks,
-    },
+  const [initialValues] = useState<Partial<TurnRuleValues>>({
+    requestCountsAsTurn: shop?.requestCountsAsTurn,
+    appointmentCountsAsTurn: shop?.appointmentCountsAsTurn,
+    lateArrivalPolicy: shop?.lateArrivalPolicy,
+    maxConcurrentAutoBreaks: shop?.maxConcurrentAutoBreaks,
   });
+  const form = useForm<TurnRuleValues>({defaultValues: initialValues});
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
-    send: updateShopRequest => updateShop({updateShopRequest}).unwrap(),
+    send: values =>
+      updateShop({
+        updateShopRequest: getChangedValues(initialValues, values),
+      }).unwrap(),
     async onSuccess() {
       await dispatch(refreshAccount());
       showToast({kind: 'success', text: t('desk.rules.saved')});

@@ -54,12 +54,15 @@ const TurnSheetScreen = ({navigation}: ScreenProps<'TurnSheet'>) => {
     const rows = getSheetRows(shownBoard);
     if (rows.length === 0) {
       return (
-        <EmptyMessage
-          icon={Table2}
-          title={t('desk.sheet.emptyTitle')}
-          message={t('desk.sheet.emptyMessage')}>
-          <StaffClockInButton />
-        </EmptyMessage>
+        <>
+          <EmptyMessage
+            icon={Table2}
+            title={t('desk.sheet.emptyTitle')}
+            message={t('desk.sheet.emptyMessage')}>
+            <StaffClockInButton />
+          </EmptyMessage>
+          <LatestHistoryCard />
+        </>
       );
     }
     return (

@@ -13,10 +13,11 @@ import {
 } from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {useIdempotencyKey} from '../../hooks/useIdempotencyKey';
-import {selectActiveServices} from '../../redux/board/selectors';
+import {useIdempotentCreate} from '../../hooks/useIdempotentCreate';
+import {selectActiveServices, selectBoard} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
+import {getChangedValues} from '../../utils/changedValues';
 import CustomerFields from '../shared/assignment/CustomerFields';
 import NoServicesMessage from '../shared/assignment/NoServicesMessage';
 import ServiceField from '../shared/assignment/ServiceField';
@@ -35,35 +36,39 @@ const WaitingCustomerScreen = ({
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   const showToast = useShowToast();
-  const idempotencyKey = useIdempotencyKey();
+  const createRecord = useIdempotentCreate();
   const [addEntry] = useAddWaitlistEntryMutation();
   const [updateEntry] = useUpdateWaitlistEntryMutation();
   const services = useAppSelector(selectActiveServices);
+  const currentCustomer = useAppSelector(state =>
+    selectBoard(state)?.waitlist.find(({id}) => id === customer?.id),
+  );
+  const isClosed = customer !== undefined && !currentCustomer;
 
   const form = useForm({defaultValues: getWaitlistValues(customer)});
   const {errors} = form.formState;
   const source = useWatch({control: form.control, name: 'source'});
 
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
-    send(values) {
+    async send(values) {
       const request = buildWaitlistRequest(values);
-      return customer
-        ? updateEntry({
-            id: customer.id,
-            updateWaitlistEntryRequest: request,
-          }).unwrap()
-        : addEntry({
-            'idempotency-key': idempotencyKey,
-            addWaitlistEntryRequest: request,
-          }).unwrap();
+      if (!customer) {
+        await createRecord(
+          request,
+          headers =>
+            addEntry({...headers, addWaitlistEntryRequest: request}).unwrap(),
+          () => t('assign.waitlisted'),
+        );
+        return;
+      }
+      const initialRequest = buildWaitlistRequest(getWaitlistValues(customer));
+      await updateEntry({
+        id: customer.id,
+        updateWaitlistEntryRequest: getChangedValues(initialRequest, request),
+      }).unwrap();
+      showToast({kind: 'success', text: t('desk.waitlist.saved')});
     },
-    onSuccess() {
-      showToast({
-        kind: 'success',
-        text: t(customer ? 'desk.waitlist.saved' : 'assign.waitlisted'),
-      });
-      navigation.goBack();
-    },
+    onSuccess: () => navigation.goBack(),
   });
 
   function closeWithoutPrompt() {
@@ -108,14 +113,23 @@ const WaitingCustomerScreen = ({
             <Notice
               message={errors.serviceId?.message ?? requestedError ?? formError}
             />
+            {isClosed && !formError && (
+              <Notice
+                tone="warning"
+                message={t('errors.WAITLIST_ENTRY_CLOSED')}
+              />
+            )}
             {customer && !discardGuardProps.isDirty ? (
               <AssignCustomerButton
                 customer={customer}
+                proposedId={currentCustomer?.proposedMembershipId}
+                isDisabled={isClosed}
                 onAssigned={navigation.goBack}
               />
             ) : (
               <ActionButton
                 label={t(customer ? 'common.save' : 'assign.addToWaitlist')}
+                isDisabled={isClosed}
                 onPress={submit}
               />
             )}

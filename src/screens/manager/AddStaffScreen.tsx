@@ -3,47 +3,41 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useAddStaffMutation} from '../../api/generatedApi';
-import {limits} from '../../api/generatedLimits';
-import {
-  FormInput,
-  Notice,
-  SegmentedControl,
-  useShowToast,
-} from '../../components/ui';
+import {Notice, SegmentedControl} from '../../components/ui';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {useIdempotencyKey} from '../../hooks/useIdempotencyKey';
+import {useIdempotentCreate} from '../../hooks/useIdempotentCreate';
 import type {ScreenProps} from '../../types/navigation';
 import FormLayout from './components/FormLayout';
 import InviteEmailInput from './components/InviteEmailInput';
+import StaffNameInput from './components/StaffNameInput';
 
 const MODES = ['withPhone', 'noPhone'] as const;
 
 const AddStaffScreen = ({navigation}: ScreenProps<'AddStaff'>) => {
   const {t} = useTranslation();
-  const showToast = useShowToast();
-  const idempotencyKey = useIdempotencyKey();
+  const createRecord = useIdempotentCreate();
   const [addStaff] = useAddStaffMutation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('withPhone');
   const hasPhone = mode === 'withPhone';
   const form = useForm({defaultValues: {displayName: '', email: ''}});
 
   const submission = useFormSubmit(form, {
-    send: ({displayName, email}) =>
-      addStaff({
-        'idempotency-key': idempotencyKey,
-        addStaffRequest: hasPhone ? {displayName, email} : {displayName},
-      }).unwrap(),
-    onSuccess(member) {
-      if (member.inviteCode) {
-        navigation.popTo('Staff', {invitee: member});
-      } else {
-        showToast({
-          kind: 'success',
-          text: t('manage.staff.added', {name: member.displayName}),
-        });
-        navigation.popTo('Staff');
-      }
+    send({displayName, email}) {
+      const addStaffRequest = hasPhone ? {displayName, email} : {displayName};
+      return createRecord(
+        addStaffRequest,
+        headers => addStaff({...headers, addStaffRequest}).unwrap(),
+        member =>
+          member.inviteCode
+            ? undefined
+            : t('manage.staff.added', {name: member.displayName}),
+      );
     },
+    onSuccess: member =>
+      navigation.popTo(
+        'Staff',
+        member.inviteCode ? {invitee: member} : undefined,
+      ),
     fieldByErrorCode: {ALREADY_ON_STAFF: 'email'},
   });
 
@@ -63,14 +57,9 @@ const AddStaffScreen = ({navigation}: ScreenProps<'AddStaff'>) => {
         value={mode}
         onChange={setMode}
       />
-      <FormInput
+      <StaffNameInput
         control={form.control}
         name="displayName"
-        label={t('manage.staff.name')}
-        hint={t('manage.staff.nameHint')}
-        limits={limits.AddStaffRequest.displayName}
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint={hasPhone ? 'next' : 'done'}
         submitBehavior="submit"
         onSubmitEditing={

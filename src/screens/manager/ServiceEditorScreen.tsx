@@ -19,7 +19,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {selectBoard} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
-import {getChangedValues} from './changedValues';
+import {getChangedValues} from '../../utils/changedValues';
 import FormLayout from './components/FormLayout';
 import ServiceFields, {
   type ServiceFormValues,

@@ -14,7 +14,7 @@ import {refreshAccount} from '../../redux/session/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import {useDependencies} from '../../utils/dependenciesContext';
-import {getChangedValues} from './changedValues';
+import {getChangedValues} from '../../utils/changedValues';
 import BreakRuleFields from './components/BreakRuleFields';
 import FormLayout from './components/FormLayout';
 import TimeZoneField from './components/TimeZoneField';

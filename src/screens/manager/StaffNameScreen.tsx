@@ -1,9 +1,8 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {limits} from '../../api/generatedLimits';
-import {FormInput} from '../../components/ui';
 import type {ScreenProps} from '../../types/navigation';
 import FormLayout from './components/FormLayout';
+import StaffNameInput from './components/StaffNameInput';
 import {useStaffUpdateSubmit} from './useStaffUpdateSubmit';
 
 const StaffNameScreen = ({route}: ScreenProps<'StaffName'>) => {
@@ -17,15 +16,11 @@ const StaffNameScreen = ({route}: ScreenProps<'StaffName'>) => {
       title={t('manage.staff.rename')}
       submitLabel={t('common.save')}
       submission={submission}>
-      <FormInput
+      <StaffNameInput
         control={form.control}
         name="displayName"
-        label={t('manage.staff.name')}
-        hint={t('manage.staff.nameHint')}
-        limits={limits.UpdateStaffRequest.displayName}
+        membershipId={id}
         autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />

@@ -1,7 +1,10 @@
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppText, ChoiceRow, ColorDot, ListCard} from '../../components/ui';
-import {selectActiveServices} from '../../redux/board/selectors';
+import {
+  selectActiveServices,
+  selectTurnRecord,
+} from '../../redux/board/selectors';
 import {useAppSelector} from '../../redux/store';
 import type {ScreenProps} from '../../types/navigation';
 import FormLayout from './components/FormLayout';
@@ -12,7 +15,25 @@ const StaffSkillsScreen = ({route}: ScreenProps<'StaffSkills'>) => {
   const {id, displayName, excludedServiceIds} = route.params.member;
   const services = useAppSelector(selectActiveServices);
   const form = useForm({defaultValues: {excludedServiceIds}});
-  const submission = useStaffUpdateSubmit(id, form);
+  const currentIds =
+    useAppSelector(state => selectTurnRecord(state, id)?.excludedServiceIds) ??
+    excludedServiceIds;
+  // Only this form's toggles are applied to the current list, so another manager's edit survives.
+  const submission = useStaffUpdateSubmit(
+    id,
+    form,
+    ({excludedServiceIds: editedIds}) => {
+      const isToggled = (serviceId: string) =>
+        editedIds.includes(serviceId) !==
+        excludedServiceIds.includes(serviceId);
+      return {
+        excludedServiceIds: [
+          ...currentIds.filter(serviceId => !isToggled(serviceId)),
+          ...editedIds.filter(isToggled),
+        ].sort(),
+      };
+    },
+  );
   const {field} = useController({
     control: form.control,
     name: 'excludedServiceIds',

@@ -12,6 +12,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 export function useStaffUpdateSubmit<Values extends UpdateStaffRequest>(
   id: string,
   form: UseFormReturn<Values>,
+  buildRequest: (values: Values) => UpdateStaffRequest = values => values,
 ) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +20,8 @@ export function useStaffUpdateSubmit<Values extends UpdateStaffRequest>(
   const [updateStaff] = useUpdateStaffMutation();
 
   return useFormSubmit(form, {
-    send: updateStaffRequest => updateStaff({id, updateStaffRequest}).unwrap(),
+    send: values =>
+      updateStaff({id, updateStaffRequest: buildRequest(values)}).unwrap(),
     onSuccess() {
       showToast({kind: 'success', text: t('manage.staff.saved')});
       navigation.goBack();

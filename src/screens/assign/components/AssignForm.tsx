@@ -9,15 +9,10 @@ import {
   useAssignTurnMutation,
 } from '../../../api/generatedApi';
 import DiscardGuard from '../../../components/DiscardGuard';
-import {
-  ActionButton,
-  Notice,
-  ScreenLayout,
-  useShowToast,
-} from '../../../components/ui';
+import {ActionButton, Notice, ScreenLayout} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {useIdempotencyKey} from '../../../hooks/useIdempotencyKey';
+import {useIdempotentCreate} from '../../../hooks/useIdempotentCreate';
 import {isAvailable} from '../../../utils/rotation';
 import CustomerFields, {
   type CustomerValues,
@@ -43,9 +38,8 @@ const AssignForm = ({
 }: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useShowToast();
   const {getShortName} = useBoardLookups();
-  const idempotencyKey = useIdempotencyKey();
+  const createRecord = useIdempotentCreate();
   const [assignTurn] = useAssignTurnMutation();
   const [addWaitlistEntry] = useAddWaitlistEntryMutation();
   const [chosenId, setChosenId] = useState(initialMembershipId);
@@ -75,26 +69,28 @@ const AssignForm = ({
   const isAssignable =
     selectedEntry !== undefined && isAvailable(selectedEntry);
 
-  /** Resolves to the confirmation text. A replayed request names the first turn's technician. */
-  async function sendRequest(values: AssignValues): Promise<string> {
+  function sendRequest(values: AssignValues): Promise<unknown> {
     if (isAssignable) {
-      const turn = await assignTurn({
-        'idempotency-key': idempotencyKey,
-        assignTurnRequest: {
-          ...values,
-          membershipId: selectedEntry.membershipId,
-        },
-      }).unwrap();
-      return t('assign.assigned', {name: getShortName(turn.membershipId)});
-    }
-    await addWaitlistEntry({
-      'idempotency-key': idempotencyKey,
-      addWaitlistEntryRequest: {
+      const assignTurnRequest = {
         ...values,
-        requestedMembershipId: selectedEntry?.membershipId ?? null,
-      },
-    }).unwrap();
-    return t('assign.waitlisted');
+        membershipId: selectedEntry.membershipId,
+      };
+      return createRecord(
+        assignTurnRequest,
+        headers => assignTurn({...headers, assignTurnRequest}).unwrap(),
+        turn => t('assign.assigned', {name: getShortName(turn.membershipId)}),
+      );
+    }
+    const addWaitlistEntryRequest = {
+      ...values,
+      requestedMembershipId: selectedEntry?.membershipId ?? null,
+    };
+    return createRecord(
+      addWaitlistEntryRequest,
+      headers =>
+        addWaitlistEntry({...headers, addWaitlistEntryRequest}).unwrap(),
+      () => t('assign.waitlisted'),
+    );
   }
 
   const {submit, formError, discardGuardProps} = useFormSubmit(form, {
@@ -108,10 +104,7 @@ const AssignForm = ({
         throw error;
       });
     },
-    onSuccess(text) {
-      showToast({kind: 'success', text});
-      navigation.goBack();
-    },
+    onSuccess: () => navigation.goBack(),
   });
 
   const name = selectedEntry && getShortName(selectedEntry.membershipId);
@@ -144,6 +137,7 @@ const AssignForm = ({
         <TechnicianSection
           selection={selection}
           service={board.services.find(({id}) => id === serviceId)}
+          waitlist={board.waitlist}
           onSelect={setChosenId}
         />
         <CustomerFields />

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
-import type {BoardService} from '../../../api/generatedApi';
+import type {BoardService, WaitingCustomer} from '../../../api/generatedApi';
 import {ListCard, Notice, Section} from '../../../components/ui';
 import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -12,15 +12,20 @@ import type {TechnicianSelection} from '../technicianSelection';
 interface Props {
   selection: TechnicianSelection;
   service: BoardService | undefined;
+  waitlist: WaitingCustomer[];
   onSelect: (membershipId: string) => void;
 }
 
-const TechnicianSection = ({selection, service, onSelect}: Props) => {
+const TechnicianSection = ({selection, service, waitlist, onSelect}: Props) => {
   const {t} = useTranslation();
   const {formatNames} = useFormatters();
   const {getShortName} = useBoardLookups();
   const {candidates, selectedEntry, skippedEntries} = selection;
   const availableCount = candidates.filter(isAvailable).length;
+  const isProposedForWaitlist = waitlist.some(
+    ({proposedMembershipId}) =>
+      proposedMembershipId === selectedEntry?.membershipId,
+  );
 
   return (
     <Section
@@ -43,6 +48,15 @@ const TechnicianSection = ({selection, service, onSelect}: Props) => {
               skippedEntries.map(entry => getShortName(entry.membershipId)),
             ),
             service: service.name,
+          })}
+        />
+      )}
+      {selectedEntry && isProposedForWaitlist && (
+        <Notice
+          tone="warning"
+          icon={Hourglass}
+          message={t('assign.customerIsWaiting', {
+            name: getShortName(selectedEntry.membershipId),
           })}
         />
       )}

@@ -11,11 +11,18 @@ import {useAssignWaitingCustomer} from '../../shared/waitlist/useAssignWaitingCu
 
 interface Props {
   customer: WaitlistEntry;
+  proposedId: string | null | undefined;
+  isDisabled: boolean;
   onAssigned: () => void;
 }
 
 /** Assigns a waiting customer to any available technician. */
-const AssignCustomerButton = ({customer, onAssigned}: Props) => {
+const AssignCustomerButton = ({
+  customer,
+  proposedId,
+  isDisabled,
+  onAssigned,
+}: Props) => {
   const {t} = useTranslation();
   const {getShortName} = useBoardLookups();
   const {assignCustomer} = useAssignWaitingCustomer();
@@ -42,6 +49,7 @@ const AssignCustomerButton = ({customer, onAssigned}: Props) => {
     <>
       <ActionButton
         label={t('desk.waitlist.assignNow')}
+        isDisabled={isDisabled}
         onPress={() => setIsPickerVisible(true)}
       />
       <TechnicianPickerSheet
@@ -49,6 +57,7 @@ const AssignCustomerButton = ({customer, onAssigned}: Props) => {
         title={t('assign.title')}
         candidates={rotation.filter(isAvailable)}
         emptyMessage={t('desk.picker.nobodyFree')}
+        proposedId={proposedId}
         serviceId={customer.serviceId}
         getConfirmLabel={name => t('assign.submit', {name})}
         getNote={getNote}

@@ -3,9 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '../../../components/ui';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatCredit} from '../../../i18n/formatters';
-import {colors, sizes, spacing} from '../../../theme';
+import {colors, sizes, spacing, tones} from '../../../theme';
 import {getDisplayStatus} from '../../../utils/rotation';
 import RotationChip from '../../shared/rotation/RotationChip';
+import {useCarryOverLabel} from '../../shared/rotation/useCarryOverLabel';
 import {NAME_COLUMN_WIDTH, type SheetRow} from '../turnSheet';
 
 interface Props {
@@ -21,11 +22,13 @@ const TurnSheetRowHeader = ({
 }: Props) => {
   const {t} = useTranslation();
   const {formatTurns} = useFormatters();
+  const carryOverLabel = useCarryOverLabel(entry);
   const spokenLabel = [
     entry && t('board.rotation.position', {position: entry.position}),
     record.displayName,
     formatTurns(record.turnCredit),
     t(`common.status.${getDisplayStatus(entry)}`),
+    carryOverLabel,
   ]
     .filter(Boolean)
     .join(', ');
@@ -54,6 +57,11 @@ const TurnSheetRowHeader = ({
           {record.displayName}
         </AppText>
         <RotationChip entry={entry} />
+        {carryOverLabel && (
+          <AppText variant="caption" color={tones.warning.text}>
+            {carryOverLabel}
+          </AppText>
+        )}
       </View>
       <AppText
         variant="heading"

@@ -15,20 +15,19 @@ const StaffStatusChip = ({member}: Props) => {
   const isExpired = useIsInviteExpired(member);
   const entry = useAppSelector(state => selectRotationEntry(state, member.id));
 
-  switch (member.status) {
-    case 'active':
-      return <RotationChip entry={entry} />;
-    case 'invited':
-      return isExpired ? (
-        <StatusChip label={t('manage.staff.status.expired')} tone="error" />
-      ) : (
-        <StatusChip label={t('manage.staff.status.invited')} tone="brand" />
-      );
-    case 'inactive':
-      return (
-        <StatusChip label={t('manage.staff.status.inactive')} tone="neutral" />
-      );
+  if (member.status === 'inactive') {
+    return (
+      <StatusChip label={t('manage.staff.status.inactive')} tone="neutral" />
+    );
   }
+  if (entry || !member.inviteCode) {
+    return <RotationChip entry={entry} />;
+  }
+  return isExpired ? (
+    <StatusChip label={t('manage.staff.status.expired')} tone="error" />
+  ) : (
+    <StatusChip label={t('manage.staff.status.invited')} tone="brand" />
+  );
 };
 
 export default StaffStatusChip;

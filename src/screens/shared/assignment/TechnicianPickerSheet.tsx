@@ -25,6 +25,8 @@ interface Props {
   candidates: Candidate[];
   /** Shown instead of an empty list of `candidates`. */
   emptyMessage: string;
+  /** Selected until the user chooses another. */
+  proposedId?: string | null;
   serviceId: string;
   getConfirmLabel: (name: string) => string;
   /** Describes the consequence of choosing `candidate`. */
@@ -39,6 +41,7 @@ const TechnicianPickerSheet = ({
   title,
   candidates: liveCandidates,
   emptyMessage,
+  proposedId,
   serviceId,
   getConfirmLabel,
   getNote,
@@ -49,7 +52,8 @@ const TechnicianPickerSheet = ({
   const {formatTurns} = useFormatters();
   const {getService, getShortName} = useBoardLookups();
   const isNarrow = useIsNarrow();
-  const [selectedId, setSelectedId] = useState('');
+  const [chosenId, setChosenId] = useState<string>();
+  const selectedId = chosenId ?? proposedId ?? '';
   // The request's own broadcast must not change the sheet that sent it.
   const [submitted, setSubmitted] = useState<{
     candidates: Candidate[];
@@ -62,11 +66,12 @@ const TechnicianPickerSheet = ({
   const note = submitted ? submitted.note : selected && getNote(selected);
 
   function handleClose() {
-    setSelectedId('');
+    setChosenId(undefined);
     onClose();
   }
 
   async function handleConfirm() {
+    setChosenId(selectedId);
     setSubmitted({candidates, note});
     if (await onConfirm(selectedId)) {
       handleClose();
@@ -78,7 +83,7 @@ const TechnicianPickerSheet = ({
     const {membershipId, displayName, turnCredit} = candidate;
     const choiceProps = {
       isSelected: membershipId === selectedId,
-      onPress: () => setSelectedId(membershipId),
+      onPress: () => setChosenId(membershipId),
     };
     return 'position' in candidate ? (
       <TechnicianChoice

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClockInStaffMutation} from '../../../api/generatedApi';
 import {useShowToast} from '../../../components/ui';
-import {useBoardLookups} from '../../../hooks/useBoardLookups';
 import {
   type LocationProblem,
   useLocationFix,
@@ -14,7 +13,6 @@ import {useAppSelector} from '../../../redux/store';
 export function useStaffClockIn() {
   const {t} = useTranslation();
   const showToast = useShowToast();
-  const {getShortName} = useBoardLookups();
   const readFix = useLocationFix();
   const [clockInStaff, {error, reset}] = useClockInStaffMutation();
   const [problem, setProblem] = useState<LocationProblem | null>(null);
@@ -23,7 +21,7 @@ export function useStaffClockIn() {
       selectOwnEntry(state)?.clockInDate !== selectBoard(state)?.businessDate,
   );
 
-  async function clockIn(membershipId: string): Promise<void> {
+  async function clockIn(membershipId: string, name: string): Promise<void> {
     reset();
     setProblem(null);
     const location = isFixRequired ? await readFix() : undefined;
@@ -36,7 +34,6 @@ export function useStaffClockIn() {
       staffClockInRequest: {fix: location?.fix},
     });
     if (shift) {
-      const name = getShortName(membershipId);
       showToast({kind: 'success', text: t('desk.staff.clockedIn', {name})});
     }
   }

@@ -22,6 +22,9 @@ export function usePositionTexts() {
       const reason = reasons.includes('moved_by_manager')
         ? 'moved_by_manager'
         : reasons[0];
+      if (reason === 'free_longer' && !first?.lastTurnEndedAt) {
+        return t('board.lead.no_turn_yet');
+      }
       return t(`board.lead.${reason ?? 'only'}`);
     },
 

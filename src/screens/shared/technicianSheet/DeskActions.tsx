@@ -86,7 +86,10 @@ const DeskActions = ({membershipId, entry, onClockOut, onNavigate}: Props) => {
   function getActions(): Action[] {
     if (!entry) {
       return [
-        {label: t('desk.staff.clockIn'), onPress: () => clockIn(membershipId)},
+        {
+          label: t('desk.staff.clockIn'),
+          onPress: () => clockIn(membershipId, name),
+        },
         adjust,
       ];
     }
