@@ -7,7 +7,7 @@ const NAMES = [
   'board-manager',
   'clock-working',
   'today-full-day',
-  'timesheets',
+  'timesheets-week',
   'desk-tablet',
 ];
 

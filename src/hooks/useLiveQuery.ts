@@ -5,6 +5,8 @@ import {selectConnectionStatus} from '../redux/connection/selectors';
 import {useAppSelector} from '../redux/store';
 
 interface Query {
+  currentData?: unknown;
+  error?: unknown;
   isFetching: boolean;
   isUninitialized: boolean;
   refetch: () => unknown;
@@ -18,8 +20,8 @@ export function useLiveQuery<Result extends Query>(query: Result): Result {
   const {isFetching, isUninitialized, refetch} = query;
   const isFocused = useIsFocused();
   const boardVersion = useAppSelector(selectBoardVersion);
-  const isLive = useAppSelector(selectConnectionStatus) === 'live';
-  const revision = `${boardVersion}:${isLive}`;
+  const status = useAppSelector(selectConnectionStatus);
+  const revision = `${boardVersion}:${status === 'live'}`;
   const fetchedRevision = useRef(revision);
 
   useEffect(() => {
@@ -30,5 +32,8 @@ export function useLiveQuery<Result extends Query>(query: Result): Result {
     }
   }, [isFetching, isFocused, isUninitialized, refetch, revision]);
 
-  return query;
+  // "Reconnecting…" already says that the data on screen may be out of date.
+  const isErrorRedundant =
+    status === 'reconnecting' && query.currentData !== undefined;
+  return isErrorRedundant ? {...query, error: undefined} : query;
 }

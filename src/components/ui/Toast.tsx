@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, shadows, sizes, spacing} from '../../theme';
+import {colors, radii, shadows, sizes, spacing, tones} from '../../theme';
 import AppText from './AppText';
 import {useIsOverlayPresented} from './OverlayProvider';
 import {useToastMessage} from './ToastProvider';
@@ -28,9 +28,12 @@ const Toast = ({isInOverlay = false}: Props) => {
         pointerEvents="none"
         style={[styles.toast, isError && styles.errorToast]}>
         <View>
-          <Icon color={colors.surface} size={sizes.icon} />
+          <Icon
+            color={isError ? colors.surface : tones.success.text}
+            size={sizes.icon}
+          />
         </View>
-        <AppText variant="row" color={colors.surface}>
+        <AppText variant="row" color={isError ? colors.surface : colors.text}>
           {message.text}
         </AppText>
       </View>
@@ -42,11 +45,13 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.button,
-    backgroundColor: colors.ink,
+    gap: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.banner,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   errorToast: {backgroundColor: colors.error},

@@ -34,7 +34,7 @@ export default {
   staleData: 'No se pudo actualizar. Puede estar desactualizado.',
   offline: {
     title: 'Sin conexión',
-    message: 'Revisa el Wi-Fi o los datos móviles y inténtalo de nuevo.',
+    message: 'Revisa el Wi-Fi o los datos móviles e inténtalo de nuevo.',
   },
   loadFailed: {
     title: 'Algo salió mal',

@@ -174,7 +174,7 @@ export default {
     isClockedOut: '{{name}} ya marcó salida.',
   },
   clockIn: {
-    title: 'Marcar la entrada de alguien',
+    title: 'Marcar una entrada',
     label: 'Marcar la entrada de {{name}}',
     action: 'Marcar',
     notJoined: 'Aún no se ha unido',

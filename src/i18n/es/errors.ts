@@ -2,7 +2,7 @@ import type en from '../en/errors';
 
 export default {
   NO_CONNECTION: 'Sin conexión',
-  VALIDATION_FAILED: 'Hay un dato no válido. Revísalo y inténtalo de nuevo.',
+  VALIDATION_FAILED: 'Hay un dato no válido. Revísalo e inténtalo de nuevo.',
   UNAUTHENTICATED: 'Se cerró tu sesión. Vuelve a iniciarla para continuar.',
   INVALID_CREDENTIALS: 'El correo o la contraseña no son correctos.',
   MEMBERSHIP_INACTIVE:
@@ -30,11 +30,11 @@ export default {
   LAST_MANAGER: 'El salón necesita gerente. Primero nombra a otra persona.',
   SHIFT_OVERLAP: 'Este horario se cruza con otra jornada.',
   SHIFT_CHANGED:
-    'Esta jornada cambió mientras la editabas. Revísala y inténtalo de nuevo.',
-  PAYLOAD_TOO_LARGE: 'Es demasiado texto. Acórtalo y inténtalo de nuevo.',
+    'Esta jornada cambió mientras la editabas. Revísala e inténtalo de nuevo.',
+  PAYLOAD_TOO_LARGE: 'Es demasiado texto. Acórtalo e inténtalo de nuevo.',
   OUT_OF_ZONE: 'Solo se puede marcar la entrada en el salón.',
   LOW_ACCURACY:
-    'Tu ubicación no es precisa. Acércate a una ventana y inténtalo de nuevo.',
+    'Tu ubicación no es precisa. Acércate a una ventana e inténtalo de nuevo.',
   LOCATION_REQUIRED:
     'Se necesita tu ubicación para confirmar que estás en el salón.',
   INVALID_INVITE_CODE:
@@ -45,7 +45,7 @@ export default {
   TIME_IN_FUTURE: 'Esa hora todavía no ha llegado.',
   BREAK_OUTSIDE_SHIFT: 'El descanso debe estar dentro de la jornada.',
   BREAK_OVERLAP: 'Dos descansos se cruzan.',
-  RATE_LIMITED: 'Demasiados intentos. Espera 15 minutos y inténtalo de nuevo.',
+  RATE_LIMITED: 'Demasiados intentos. Espera 15 minutos e inténtalo de nuevo.',
   INTERNAL_ERROR: 'Algo salió mal. Inténtalo de nuevo.',
   DATABASE_UNAVAILABLE:
     'Turnbloom no está disponible por ahora. Inténtalo en un momento.',

@@ -72,8 +72,8 @@ export default {
     findMe: 'Tìm tôi',
     position: 'Vị trí {{position}}',
     youLabel: 'bạn',
-    moveUp: 'Lên trên',
-    moveDown: 'Xuống dưới',
+    moveUp: 'Lên',
+    moveDown: 'Xuống',
     moved: '{{name}} đứng thứ {{position}} cho tới khi có tua xong',
   },
   why: {

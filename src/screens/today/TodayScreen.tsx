@@ -5,14 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {useGetTodayQuery} from '../../api/generatedApi';
 import DatePickerModal from '../../components/DatePickerModal';
 import QueryView from '../../components/QueryView';
-import {
-  IconButton,
-  ScreenHeader,
-  ScreenLayout,
-  Skeleton,
-} from '../../components/ui';
+import {IconButton, ScreenLayout, Skeleton} from '../../components/ui';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
+import LiveHeader from '../shared/live/LiveHeader';
 import DayContent from './components/DayContent';
 import DayStrip from './components/DayStrip';
 import {useSelectedDay} from './useSelectedDay';
@@ -35,7 +31,7 @@ const TodayScreen = () => {
     <ScreenLayout
       header={
         <>
-          <ScreenHeader
+          <LiveHeader
             eyebrow={day && formatDate(day.date, 'long')}
             title={formatTitle(t, day?.daysAgo)}
             trailing={
