@@ -35,8 +35,10 @@ function selectMembers(shopId: string, day: Period) {
     .select(eb =>
       eb
         .selectFrom('shifts')
-        .select(({fn}) => fn.max('clockOutAt').as('at'))
+        .select('clockOutAt')
         .whereRef('membershipId', '=', 'memberships.id')
+        .orderBy('clockInAt', 'desc')
+        .limit(sql.lit(1))
         .as('lastClockOutAt'),
     )
     .where('shopId', '=', shopId)
