@@ -5,8 +5,8 @@ import {sizes, spacing} from '../../theme';
 import {useTransitionMs} from './MotionProvider';
 
 const SLIDE_DISTANCE = 24;
-/** Clears the tab bar and a form's footer button. */
-const BOTTOM_CLEARANCE = 84;
+/** Clears the tab bar and a large button above it. */
+const BOTTOM_CLEARANCE = 148;
 
 interface Props {
   edge: 'top' | 'bottom';
